@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { positionShape, sha256Schema } from './fields';
+import { stampSchema } from './time';
+import { officerSchema } from './user';
+
+export const evidenceKindSchema = z.enum(['photo', 'audio']);
+export type EvidenceKind = z.infer<typeof evidenceKindSchema>;
+
+export const EVIDENCE_LIMITS: Record<EvidenceKind, number> = { photo: 20, audio: 10 };
+export const MAX_PHOTO_EDGE = 2048;
+export const MAX_AUDIO_SECONDS = 600;
+export const MAX_EVIDENCE_BYTES = 20 * 1024 * 1024;
+
+/** Phones record AAC in MP4. Browsers may only offer Opus. */
+export const FILE_EXTENSIONS = {
+  'image/jpeg': 'jpg',
+  'audio/mp4': 'm4a',
+  'audio/webm': 'webm',
+  'audio/ogg': 'ogg',
+} as const;
+export type MediaType = keyof typeof FILE_EXTENSIONS;
+
+export const SUGGESTED_SHOTS = {
+  vehicle: ['plate', 'position', 'sign', 'windscreen'],
+  person: ['scene', 'offence'],
+  animal: ['animal', 'tag', 'location'],
+} as const;
+
+/** `service` is a photo of the notice in place. */
+export const shotLabelSchema = z.enum([...Object.values(SUGGESTED_SHOTS).flat(), 'service']);
+export type ShotLabel = z.infer<typeof shotLabelSchema>;
+
+/** All that is known of a photo or a clip. It never changes. */
+export const evidenceSchema = z.object({
+  id: z.uuid(),
+  infringementId: z.uuid(),
+  kind: evidenceKindSchema,
+  mediaType: z.enum(Object.keys(FILE_EXTENSIONS) as MediaType[]),
+  sha256: sha256Schema,
+  sizeBytes: z.int().min(1).max(MAX_EVIDENCE_BYTES),
+  capturedAt: stampSchema,
+  capturedBy: z.uuid(),
+  officer: officerSchema,
+  durationSec: z.int().min(0).max(MAX_AUDIO_SECONDS).nullable(),
+  label: shotLabelSchema.nullable(),
+  addedAfterIssue: z.boolean(),
+  ...positionShape,
+});
+export type Evidence = z.infer<typeof evidenceSchema>;
+
+export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
