@@ -13,6 +13,7 @@ import { problemIf, type Problem, type SubjectRules } from './rules';
 
 const ADULT_AGE = 18;
 const OLDEST_AGE = 125;
+const NO_ID = { idType: '', idNumber: '' };
 
 export const personSubjectSchema = z.object({
   kind: z.enum(['individual', 'company']),
@@ -61,7 +62,8 @@ export const personRules: SubjectRules<PersonForm, PersonSubject> = {
   fromForm: (form) => ({
     ...form,
     dob: birthDateOf(form),
-    ...(form.idNotSighted && { idType: '', idNumber: '' }),
+    ...(form.idNotSighted && NO_ID),
+    ...(form.kind === 'company' && { ...NO_ID, idNotSighted: false }),
   }),
   toForm: (subject) => ({ ...subject, dob: subject.dob ? formatDayFirst(subject.dob) : '' }),
   summary: ({ fullName }) => fullName,
