@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { positionShape, sha256Schema } from './fields';
-import { stampSchema } from './time';
+import { positionShape, sha256Schema, type Category } from './fields';
+import { formatStamp, stampSchema } from './time';
 import { officerSchema } from './user';
 
 export const evidenceKindSchema = z.enum(['photo', 'audio']);
@@ -49,3 +49,22 @@ export const evidenceSchema = z.object({
 export type Evidence = z.infer<typeof evidenceSchema>;
 
 export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
+
+/** The line that is drawn onto a photo: the shutter's time and the photographer's officer number. */
+export const watermarkText = ({
+  capturedAt,
+  officer,
+}: Pick<Evidence, 'capturedAt' | 'officer'>): string =>
+  `${formatStamp(capturedAt)} ${officer.officerNumber}`;
+
+/**
+ * The shot to suggest, given the labels so far in the order taken. It never returns to one that
+ * was skipped, which would put a wrong label on the ranger's extra photos.
+ */
+export function nextShot(category: Category, taken: (ShotLabel | null)[]): ShotLabel | null {
+  const shots: readonly (ShotLabel | null)[] = SUGGESTED_SHOTS[category];
+  const last = taken.at(-1);
+  if (last === undefined) return SUGGESTED_SHOTS[category][0];
+  if (!shots.includes(last)) return null;
+  return shots.slice(shots.indexOf(last) + 1).find((shot) => !taken.includes(shot)) ?? null;
+}

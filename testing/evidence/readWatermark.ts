@@ -1,0 +1,33 @@
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { createWorker, OEM, PSM } from 'tesseract.js';
+import { jpegOfScene, pixelsOf, type Colour } from './scenes';
+
+const isBlack = (colour: Colour): boolean => Math.max(...colour) < 70;
+
+/**
+ * Reads a saved photo's watermark by OCR. It looks only at the black plate that touches the bottom
+ * right corner, so a mark anywhere else reads as nothing. The language data comes from npm.
+ */
+export async function readWatermark(photo: Uint8Array): Promise<string> {
+  const { width, height, at } = pixelsOf(photo);
+  let [left, top] = [width - 1, height - 1];
+  while (left > 0 && isBlack(at(left - 1, height - 2))) left--;
+  while (top > height * 0.9 && isBlack(at(width - 2, top - 1))) top--;
+  if (height - top < 10) return '';
+  const plate = jpegOfScene(width - left, height - top, (x, y) => {
+    // Tesseract wants dark on light, and takes the scene at the plate's edge for punctuation.
+    const level = x < 4 || y < 4 ? 255 : 255 - at(left + x, top + y)[1];
+    return [level, level, level];
+  });
+
+  const data = createRequire(join(process.cwd(), 'package.json')).resolve('@tesseract.js-data/eng');
+  const langPath = join(dirname(data), '4.0.0_best_int');
+  const reader = await createWorker('eng', OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
+  try {
+    await reader.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_LINE });
+    return (await reader.recognize(Buffer.from(plate))).data.text.trim();
+  } finally {
+    await reader.terminate();
+  }
+}
