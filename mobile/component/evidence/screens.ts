@@ -1,0 +1,3 @@
+import type { FeatureScreens } from '@/app/routes';
+
+export const evidenceScreens: FeatureScreens = {};

@@ -1,0 +1,2 @@
+import './app/global.css';
+import './app/register';
