@@ -26,11 +26,10 @@ export interface Payment {
 export interface NoticeContent {
   marks: string[];
   councilName: string;
-  contacts: Particular[];
+  contacts: string[];
   title: string;
   number: string;
   issueDate: string;
-  officerNumber: string;
   addressee: Addressee;
   subject: { heading: string; facts: Particular[] };
   offence: { description: string; facts: Particular[] };
@@ -68,16 +67,12 @@ export function noticeContent(notice: Notice, { copy, withdrawnAt }: Standing): 
   return {
     marks: [...(copy ? ['COPY'] : []), ...(council.sample ? ['SAMPLE: not a real notice'] : [])],
     councilName: council.name,
-    contacts: particularsOf({
-      Phone: council.phone,
-      Email: council.email,
-      Web: council.website,
-      Post: council.postalAddress,
-    }),
+    contacts: [council.postalAddress, council.phone, council.email, council.website].filter(
+      Boolean,
+    ),
     title: wordingOf(council, 'noticeTitle'),
     number: notice.noticeNumber,
     issueDate: formatLongDate(notice.issuedAt),
-    officerNumber: notice.officer.officerNumber,
     addressee: rules.addressee(notice.subject),
     subject: {
       heading: SUBJECT_HEADINGS[notice.category],
@@ -86,11 +81,11 @@ export function noticeContent(notice: Notice, { copy, withdrawnAt }: Standing): 
     offence: {
       description: notice.offence.description,
       facts: particularsOf({
-        Date: formatLongDate(occurredAt),
-        Time: formatClockTime(occurredAt),
-        Place: notice.address || 'Recorded by GPS. Ask the council for details.',
+        When: `${formatLongDate(occurredAt)} at ${formatClockTime(occurredAt)}`,
+        Where: notice.address || 'Recorded by GPS. Ask the council for details.',
         Code: notice.offenceCode,
         Legislation: notice.offence.legislationRef,
+        Officer: notice.officer.officerNumber,
       }),
     },
     demand: withdrawnAt

@@ -19,5 +19,5 @@ export const STOCK: Record<Paper, Stock> = {
   '58mm': { widthPt: 164, heightPt: null, measure: pixels(47.5), marginPt: 12 },
   '80mm': { widthPt: 227, heightPt: null, measure: pixels(71.5), marginPt: 12 },
   '112mm': { widthPt: 317, heightPt: null, measure: pixels(103.5), marginPt: 12 },
-  a4: { widthPt: 595, heightPt: 842, measure: pixels(174), marginPt: 36 },
+  a4: { widthPt: 595, heightPt: 842, measure: pixels(180), marginPt: 36 },
 };

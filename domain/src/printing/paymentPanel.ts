@@ -5,6 +5,7 @@ import type { TypeScale } from './typeScale';
 
 /** The narrowest column in which the due date and reference still stand out. */
 const FIGURES_WIDTH = 130;
+const BILLER_WIDTH = 84;
 
 /** The box that holds all a payer needs: how much, by when, and what to quote or scan. */
 export function paymentPanel(payment: Payment, scale: TypeScale): Block {
@@ -14,53 +15,48 @@ export function paymentPanel(payment: Payment, scale: TypeScale): Block {
   const amount = labelled('Penalty', payment.amount, scale.amount);
   const due = labelled('Pay by', payment.dueDate, scale.figure);
   const reference = labelled('Payment reference', payment.reference, scale.figure);
-
-  const figures: Block = (width) =>
-    (width > 3 * FIGURES_WIDTH
-      ? stack(space, amount, row(space, [due], [reference]))
-      : stack(space / 2, amount, due, reference))(width);
+  const bpay = payment.bpay && {
+    biller: labelled('BPAY biller code', payment.bpay.billerCode, scale.lead.size),
+    reference: labelled('BPAY Ref', payment.bpay.reference, scale.lead.size),
+  };
 
   const code = qrCode(payment.code, scale.qrSide);
-  const caption = payment.opensPaymentPage ? 'Scan to pay' : 'Scan for the reference';
-  const scan = stack(
-    space,
-    code.block,
-    text(caption, { ...small, weight: 'bold', align: 'center' }),
-  );
+  const caption = payment.opensPaymentPage ? 'Scan to pay' : 'Scan reference';
+  const scan = stack(space * 0.75, code.block, text(caption, { ...small, align: 'center' }));
 
-  const main: Block = (width) =>
-    (width - code.side - space >= FIGURES_WIDTH
-      ? row(space, [figures], [scan, code.side])
-      : stack(space * 1.5, figures, scan))(width);
+  const across = (): Block => {
+    const fine = bpay && stack(space / 2, rule(1), row(space, [bpay.biller], [bpay.reference]));
+    const terms = stack(space, row(space, [due], [reference]), fine);
+    return inset(space, space, row(space * 1.5, [amount, 170], [terms], [scan, code.side]));
+  };
 
-  const bpay =
-    payment.bpay &&
-    row(
-      space,
-      [labelled('BPAY biller code', payment.bpay.billerCode, scale.lead.size)],
-      [labelled('BPAY Ref', payment.bpay.reference, scale.lead.size)],
+  const down = (width: number): Block => {
+    const figures = stack(space / 2, amount, due, reference);
+    const main =
+      width - code.side - 3 * space >= FIGURES_WIDTH
+        ? row(space, [figures], [scan, code.side])
+        : stack(space * 1.5, figures, scan);
+    const fine = bpay && row(space, [bpay.biller, BILLER_WIDTH], [bpay.reference]);
+    return stack(
+      0,
+      inset(space, space, main),
+      fine && rule(1),
+      fine && inset(space / 2, space, fine),
     );
+  };
 
-  return frame(
-    2,
-    stack(0, inset(space, space, main), bpay && stack(0, rule(1), inset(space / 2, space, bpay))),
-  );
+  return frame(2, (width) => (width > 4 * FIGURES_WIDTH ? across() : down(width))(width));
 }
 
 /** Takes the payment panel's place, so that nobody pays a withdrawn notice. */
-export const withdrawnPanel = (withdrawnOn: string, scale: TypeScale): Block =>
-  frame(
-    4,
-    inset(
-      scale.space,
-      scale.space,
-      stack(
-        scale.space / 2,
-        figure('WITHDRAWN', scale.amount, { align: 'center' }),
-        text(`This notice was withdrawn on ${withdrawnOn}. Do not pay it.`, {
-          ...scale.body,
-          align: 'center',
-        }),
-      ),
-    ),
+export function withdrawnPanel(withdrawnOn: string, { space, amount, body }: TypeScale): Block {
+  const words = stack(
+    space / 2,
+    figure('WITHDRAWN', amount, { align: 'center' }),
+    text(`This notice was withdrawn on ${withdrawnOn}. Do not pay it.`, {
+      ...body,
+      align: 'center',
+    }),
   );
+  return frame(4, inset(space, space, words));
+}
