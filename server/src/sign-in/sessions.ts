@@ -1,0 +1,81 @@
+import type { Role, User } from '@field-notices/domain';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { createHash, randomBytes } from 'node:crypto';
+import { ApiError } from '../api/ApiError';
+import type { Database, Queries } from '../database/Database';
+import { installations, sessions, users } from './tables';
+
+export interface Session {
+  tokenHash: string;
+  user: User;
+  deviceId: string;
+  epoch: string;
+  /** The data has been restored from a backup, so some sign-ins and blocks may be forgotten. */
+  restored: boolean;
+}
+
+export const hashToken = (token: string): string =>
+  createHash('sha256').update(token).digest('hex');
+
+/** Records a sign-in that the directory has vouched for, and returns its token. */
+export async function openSession(
+  database: Database,
+  { user, deviceId, expiresAt }: { user: User; deviceId: string; expiresAt: Date },
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await database.transaction(async ({ orm }) => {
+    await orm.insert(installations).values({ deviceId, orgId: user.orgId }).onConflictDoNothing();
+    const [owner] = await orm
+      .select()
+      .from(installations)
+      .where(eq(installations.deviceId, deviceId));
+    if (owner?.orgId !== user.orgId) {
+      throw new ApiError('otherOrganisation', 'This device is set up for another organisation');
+    }
+    await orm.insert(users).values(user).onConflictDoUpdate({ target: users.id, set: user });
+    await orm.insert(sessions).values({
+      tokenHash: hashToken(token),
+      userId: user.id,
+      deviceId,
+      role: user.role,
+      expiresAt,
+    });
+  });
+  return token;
+}
+
+const FIND_SESSION = {
+  name: 'find-session',
+  text: `
+    select s.token_hash as "tokenHash", s.device_id as "deviceId",
+      state.epoch, state.restored_at is not null as restored,
+      json_build_object('id', u.id, 'directoryId', u.directory_id, 'displayName', u.display_name,
+        'officerNumber', u.officer_number, 'role', u.role, 'orgId', u.org_id) as "user"
+    from sessions s join users u on u.id = s.user_id, server_state state
+    where s.token_hash = $1 and s.revoked_at is null and s.expires_at > now()`,
+};
+
+export async function findSession(database: Queries, token: string): Promise<Session | undefined> {
+  return (await database.query<Session>(FIND_SESSION, [hashToken(token)]))[0];
+}
+
+/** Ends the open sessions that match, or all of them. */
+export async function revokeSessions({ orm }: Queries, matching?: SQL): Promise<void> {
+  await orm
+    .update(sessions)
+    .set({ revokedAt: sql`now()` })
+    .where(and(isNull(sessions.revokedAt), matching));
+}
+
+/** The roles in which someone has ever signed in on an installation. */
+export async function rolesHeldOn(
+  { orm }: Queries,
+  deviceId: string,
+  userId: string,
+): Promise<Role[]> {
+  const rows = await orm
+    .selectDistinct({ role: sessions.role })
+    .from(sessions)
+    .where(and(eq(sessions.userId, userId), eq(sessions.deviceId, deviceId)));
+  return rows.map(({ role }) => role);
+}
