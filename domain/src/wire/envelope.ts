@@ -16,6 +16,8 @@ export const errorReplySchema = z.object({
   /** One of `ERROR_STATUS`'s keys. A phone accepts codes that it doesn't know. */
   code: z.string(),
   message: z.string(),
+  /** With `notEnabled`: whose account it is, so that a phone can tell its ranger from a stranger. */
+  userId: z.uuid().optional(),
 });
 export type ErrorReply = z.infer<typeof errorReplySchema>;
 

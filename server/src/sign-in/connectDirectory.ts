@@ -29,8 +29,7 @@ function unreachable(cause: unknown): ApiError {
 const isRefusal = (error: unknown): boolean =>
   error instanceof oidc.AuthorizationResponseError ||
   (error instanceof oidc.ResponseBodyError && error.status < 500) ||
-  (error instanceof oidc.ClientError &&
-    !/TIMEOUT|ABORT|RESPONSE_IS_NOT/.test(String(error.code)));
+  (error instanceof oidc.ClientError && !/TIMEOUT|ABORT|RESPONSE_IS_NOT/.test(String(error.code)));
 
 function signInFailed(error: unknown): ApiError {
   const reason =

@@ -1,0 +1,3 @@
+import type { ApiRoutes } from '../api/ApiRoutes';
+
+export const referenceRoutes: ApiRoutes = async () => undefined;
