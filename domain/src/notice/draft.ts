@@ -5,16 +5,20 @@ import {
   rulesFor,
   type FormContext,
   type Matter,
+  type Prefilled,
   type Problem,
   type SubjectForms,
 } from '../subjects';
 import { cleanText } from '../text';
 import { dateOf, epochOf, type Stamp } from '../time';
 
+export * from './place';
+
 /** What a ranger fills in on Details. */
 export interface DraftFieldsOf<C extends Category> extends Position {
   category: C;
   subject: SubjectForms[C];
+  prefilled: Prefilled;
   offenceCode: string;
   address: string;
   occurredAt: Stamp;
@@ -25,6 +29,7 @@ export type DraftFields = { [C in Category]: DraftFieldsOf<C> }[Category];
 export const blankDraft = <C extends Category>(category: C, now: Stamp): DraftFieldsOf<C> => ({
   category,
   subject: rulesFor(category).blank,
+  prefilled: {},
   offenceCode: '',
   address: '',
   occurredAt: now,

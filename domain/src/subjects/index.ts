@@ -5,7 +5,9 @@ import type { SubjectRules } from './rules';
 import { vehicleRules, type VehicleForm, type VehicleSubject } from './vehicle';
 
 export * from './animal';
+export * from './matches';
 export * from './person';
+export * from './prefill';
 export * from './rules';
 export * from './vehicle';
 
