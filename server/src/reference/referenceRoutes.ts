@@ -1,3 +1,32 @@
+import { REFERENCE_LISTS, referencePageSchema, referenceQuerySchema } from '@field-notices/domain';
+import type { FastifyReply } from 'fastify';
 import type { ApiRoutes } from '../api/ApiRoutes';
+import { envelopeOf } from '../api/envelope';
+import { readOrganisation } from './organisations';
+import { readChanges } from './readChanges';
 
-export const referenceRoutes: ApiRoutes = async () => undefined;
+export const referenceRoutes: ApiRoutes = async (app, { database, orgId }) => {
+  app.get(
+    '/reference',
+    {
+      schema: {
+        summary: "A page of changes to the council's lists since a cursor",
+        querystring: referenceQuerySchema,
+        response: { 200: referencePageSchema },
+      },
+    },
+    async (request, reply: FastifyReply) => {
+      const [organisation, { rows, ...changes }] = await Promise.all([
+        readOrganisation(database, orgId),
+        readChanges(database, orgId, request.query),
+      ]);
+      // The rows are JSON already, and parsing them only to write them again would double the work.
+      const lists = REFERENCE_LISTS.map((list) => `"${list}":${rows[list]}`).join(',');
+      const rest = JSON.stringify({ ...envelopeOf(request), organisation, ...changes });
+      return reply
+        .type('application/json; charset=utf-8')
+        .header('cache-control', 'no-store')
+        .send(`{${lists},${rest.slice(1)}`);
+    },
+  );
+};

@@ -1,6 +1,11 @@
-import type { ReferenceList } from '@field-notices/domain';
+import type { OrganisationSettings, ReferenceList } from '@field-notices/domain';
 import { sql } from 'drizzle-orm';
-import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+export const organisationSettings = pgTable('organisation_settings', {
+  orgId: uuid('org_id').primaryKey(),
+  settings: jsonb('settings').$type<OrganisationSettings>().notNull(),
+});
 
 /** Every row of every list, in the order of its latest change. */
 export const referenceRows = pgTable(
