@@ -93,6 +93,11 @@ CREATE TABLE "number_counters" (
 	"last_serial" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "organisation_settings" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"settings" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reference_rows" (
 	"org_id" uuid NOT NULL,
 	"position" bigint NOT NULL,
