@@ -1,13 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
+import palette from './component/common/palette.json';
 import { version } from './package.json';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const APP_ID = process.env.APP_ID ?? 'au.fieldnotices.app';
 
-const api = new URL(process.env.API_URL ?? 'http://localhost:8080');
-const isLocalDemo = api.protocol === 'http:' && LOOPBACK_HOSTS.includes(api.hostname);
-if (api.protocol !== 'https:' && !isLocalDemo) {
-  throw new Error(`API_URL must start with https:// unless it is loopback, but is ${api.href}`);
+function checkedApiAddress(address: string): string {
+  const url = URL.canParse(address) ? new URL(address) : null;
+  const isLoopback = url?.protocol === 'http:' && LOOPBACK_HOSTS.includes(url.hostname);
+  if (url?.protocol !== 'https:' && !isLoopback) {
+    throw new Error(`API_URL must start with https:// unless it is loopback, but is ${address}`);
+  }
+  return address.replace(/\/+$/, '');
 }
 
 const MICROPHONE = 'Field Notices records audio as evidence for a notice.';
@@ -18,30 +22,37 @@ const config: ExpoConfig = {
   scheme: 'fieldnotices',
   version,
   userInterfaceStyle: 'light',
-  backgroundColor: '#FFFFFF',
-  extra: { apiAddress: api.href.replace(/\/$/, '') },
+  icon: './assets/icon.png',
+  backgroundColor: palette.page,
+  extra: { apiAddress: checkedApiAddress(process.env.API_URL ?? 'http://localhost:8080') },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
+      // Local networking lets a development build reach Metro and the demo.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
-        NSAllowsLocalNetworking: isLocalDemo,
+        NSAllowsLocalNetworking: true,
       },
     },
   },
   android: {
     package: APP_ID,
     allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      backgroundColor: palette.plum,
+    },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  web: { bundler: 'metro', output: 'single', lang: 'en-AU' },
+  web: { bundler: 'metro', output: 'single', lang: 'en-AU', favicon: './assets/badge.png' },
   plugins: [
-    ['expo-build-properties', { android: { usesCleartextTraffic: isLocalDemo } }],
+    // Android's debug manifest overrides this, for the same reason.
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     [
       'expo-camera',
       {
@@ -61,6 +72,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/badge.png', imageWidth: 128, backgroundColor: palette.page },
+    ],
     'expo-background-task',
     'expo-sqlite',
     'expo-web-browser',
