@@ -1,0 +1,11 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import manifest from '../../../package.json';
+import { demoCommand } from './demo';
+
+const program = new Command(manifest.name)
+  .description(manifest.description)
+  .version(manifest.version);
+for (const command of [demoCommand]) program.addCommand(command);
+
+await program.parseAsync().catch((error: Error) => program.error(error.message));
