@@ -34,8 +34,8 @@ export function judgeClock(
   const sameRun = timer.bootId === reading.taken.bootId;
   const carried = Math.round(sinceServerTime - (timer.uptimeMs - reading.taken.uptimeMs));
   const shrunk = sameRun && Math.abs(carried) < Math.abs(reading.skewMs);
-  const skewMs =
-    sinceServerTime < -DOUBTFUL_SKEW_MS ? sinceServerTime : shrunk ? carried : reading.skewMs;
+  const known = shrunk ? carried : reading.skewMs;
+  const skewMs = sinceServerTime < -DOUBTFUL_SKEW_MS ? Math.min(sinceServerTime, known) : known;
 
   if (sameRun && Math.abs(skewMs) > DAY_MS) return { state: 'wrong', skewMs };
   return { state: Math.abs(skewMs) > DOUBTFUL_SKEW_MS ? 'doubtful' : 'right', skewMs };

@@ -1,0 +1,5 @@
+import type { EvidenceHardware } from '../evidence/EvidenceHardware';
+
+export async function openEvidenceHardware(): Promise<EvidenceHardware> {
+  return {} as EvidenceHardware;
+}

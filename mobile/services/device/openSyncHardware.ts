@@ -1,0 +1,5 @@
+import type { SyncHardware } from '../sync/SyncHardware';
+
+export async function openSyncHardware(): Promise<SyncHardware> {
+  return {} as SyncHardware;
+}

@@ -1,0 +1,34 @@
+import type { ClockReading, Stamp } from '@field-notices/domain';
+
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's connection that the app uses. */
+export interface SqlConnection {
+  execAsync(script: string): Promise<void>;
+  getAllAsync<Row>(statement: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+export interface Clock {
+  now(): Stamp;
+  /** A timer that setting the clock does not move. It restarts with the app, under a new id. */
+  timer(): ClockReading['taken'];
+}
+
+/** The app's private files. Paths are relative, because iOS moves the app's folder. */
+export interface FileStore {
+  /** The file appears whole or not at all. Makes its folders. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  read(path: string): Promise<Uint8Array>;
+  /** Removes a file, or a folder and all in it. A missing one is no error. */
+  remove(path: string): Promise<void>;
+  /** The names in a folder. A missing one is empty. */
+  list(folder: string): Promise<string[]>;
+}
+
+/** What every service may use. Each feature adds its own hardware beside it. */
+export interface CoreHardware {
+  sql: SqlConnection;
+  clock: Clock;
+  newId(): string;
+  files: FileStore;
+}

@@ -1,0 +1,66 @@
+import { EVIDENCE_LIMITS, FILE_EXTENSIONS, type Evidence, type User } from '@field-notices/domain';
+import type { Sql } from '../database/openDatabase';
+import type { CoreHardware } from '../device/ports';
+import { appendEvent } from '../notices/appendEvent';
+import { findNotice } from '../notices/noticeRows';
+import { findDraft } from '../recording/createDrafts';
+import { Refusal } from '../Refusal';
+import { enqueue } from '../sync/outboxRows';
+
+/** Each notice has a folder of its own, so that discarding a draft can touch no other's files. */
+export const evidenceFolder = (noticeId: string): string => `evidence/${noticeId}`;
+
+export const evidencePath = ({
+  id,
+  infringementId,
+  mediaType,
+}: Pick<Evidence, 'id' | 'infringementId' | 'mediaType'>): string =>
+  `${evidenceFolder(infringementId)}/${id}.${FILE_EXTENSIONS[mediaType]}`;
+
+export async function evidenceOf(sql: Sql, noticeId: string): Promise<Evidence[]> {
+  const rows = await sql.all<{ body: string }>(
+    'SELECT body FROM evidence WHERE notice_id = ? ORDER BY seq',
+    noticeId,
+  );
+  return rows.map(({ body }) => JSON.parse(body) as Evidence);
+}
+
+export const insertEvidence = (sql: Sql, evidence: Evidence): Promise<void> =>
+  sql.run(
+    'INSERT OR IGNORE INTO evidence (id, notice_id, kind, body) VALUES (?, ?, ?, ?)',
+    evidence.id,
+    evidence.infringementId,
+    evidence.kind,
+    JSON.stringify(evidence),
+  );
+
+/**
+ * Adds evidence whose file is already written, to a draft or an issued notice. Announce
+ * `evidence`, `notices` and `outbox`.
+ */
+export async function attachEvidence(
+  sql: Sql,
+  hardware: Pick<CoreHardware, 'clock' | 'newId'>,
+  user: User,
+  item: Omit<Evidence, 'addedAfterIssue'>,
+): Promise<Evidence> {
+  const noticeId = item.infringementId;
+  const addedAfterIssue = !(await findDraft(sql, user, noticeId));
+  if (addedAfterIssue && !(await findNotice(sql, user, noticeId))) throw new Refusal('notFound');
+
+  const held = (await evidenceOf(sql, noticeId)).filter(({ kind }) => kind === item.kind);
+  if (held.length >= EVIDENCE_LIMITS[item.kind]) {
+    throw new Refusal(item.kind === 'photo' ? 'tooManyPhotos' : 'tooManyClips');
+  }
+
+  const evidence = { ...item, addedAfterIssue };
+  await insertEvidence(sql, evidence);
+  if (addedAfterIssue) {
+    await appendEvent(sql, hardware, user, noticeId, {
+      action: 'evidenceAdded',
+      evidenceId: item.id,
+    });
+    await enqueue(sql, 'evidence', item.id, noticeId);
+  }
+  return evidence;
+}

@@ -1,0 +1,40 @@
+import { formatNoticeNumber, type NumberBlock } from '@field-notices/domain';
+import type { Sql } from '../database/openDatabase';
+import { Refusal } from '../Refusal';
+import { findInstallationId } from '../session/installation';
+
+const OPEN_BLOCKS = 'FROM number_blocks WHERE device_id = ? AND next_free <= end_serial';
+
+/** A block that the phone already holds is left as it is, so a repeated reply reuses no number. */
+export const saveBlock = (
+  sql: Sql,
+  { id, deviceId, prefix, start, end }: NumberBlock,
+): Promise<void> =>
+  sql.run(
+    'INSERT OR IGNORE INTO number_blocks VALUES (?, ?, ?, ?, ?, ?)',
+    id,
+    deviceId,
+    prefix,
+    start,
+    end,
+    start,
+  );
+
+export async function numbersLeft(sql: Sql): Promise<number> {
+  const row = await sql.first<{ remaining: number }>(
+    `SELECT total(end_serial - next_free + 1) AS remaining ${OPEN_BLOCKS}`,
+    await findInstallationId(sql),
+  );
+  return row?.remaining ?? 0;
+}
+
+/** Call inside the transaction that uses the number. */
+export async function takeNumber(sql: Sql): Promise<{ noticeNumber: string; deviceId: string }> {
+  const block = await sql.first<{ id: string; deviceId: string; prefix: string; serial: number }>(
+    `SELECT id, device_id AS deviceId, prefix, next_free AS serial ${OPEN_BLOCKS} ORDER BY start_serial LIMIT 1`,
+    await findInstallationId(sql),
+  );
+  if (!block) throw new Refusal('noNumbers');
+  await sql.run('UPDATE number_blocks SET next_free = next_free + 1 WHERE id = ?', block.id);
+  return { noticeNumber: formatNoticeNumber(block.prefix, block.serial), deviceId: block.deviceId };
+}

@@ -1,0 +1,7 @@
+import type { EvidenceHardware } from '@/services/evidence/EvidenceHardware';
+
+export type FakeEvidenceOptions = object;
+
+export function fakeEvidenceHardware(_options: FakeEvidenceOptions): EvidenceHardware {
+  return {} as EvidenceHardware;
+}
