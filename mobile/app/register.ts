@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
-import { App } from './App';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Root } from './Root';
 
-registerRootComponent(App);
+void preventAutoHideAsync();
+registerRootComponent(Root);

@@ -3,12 +3,12 @@ import lottieWasm from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { App } from './App';
+import { Root } from './Root';
 
 // The sign-in window only hands its result back. The database is open in the window behind it.
 if (maybeCompleteAuthSession().type !== 'success') {
   // Lottie would otherwise fetch its player from a CDN.
   setWasmUrl(Asset.fromModule(lottieWasm).uri);
-  registerRootComponent(App);
+  registerRootComponent(Root);
   if (!__DEV__) void navigator.serviceWorker?.register('/service-worker.js');
 }
