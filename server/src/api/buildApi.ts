@@ -1,6 +1,10 @@
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Database } from '../database/Database';
+import { evidenceRoutes } from '../evidence/evidenceRoutes';
+import { noticeListRoutes } from '../notices/noticeListRoutes';
+import { noticeRoutes } from '../notices/noticeRoutes';
+import { numberBlockRoutes } from '../numbering/numberBlockRoutes';
 import { referenceRoutes } from '../reference/referenceRoutes';
 import { orgIdFor } from '../sign-in/ids';
 import { signInRoutes, type SignInOptions } from '../sign-in/signInRoutes';
@@ -66,7 +70,9 @@ export async function buildApi(options: ApiOptions): Promise<FastifyInstance> {
       },
     );
     await api.register(signInRoutes, { ...options, ...context });
-    await api.register(referenceRoutes, context);
+    for (const routes of [referenceRoutes, numberBlockRoutes, noticeRoutes, noticeListRoutes, evidenceRoutes]) {
+      await api.register(routes, context);
+    }
   });
 
   if (options.webRoot) await serveWebBuild(app, options.webRoot);

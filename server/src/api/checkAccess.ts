@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { timingSafeEqual } from 'node:crypto';
-import { findSession, hashToken, type Session } from '../sign-in/sessions';
+import { hashToken, sessionFinder, type Session } from '../sign-in/sessions';
 import { ApiError } from './ApiError';
 import type { ApiContext } from './ApiRoutes';
 import { readEpoch } from './envelope';
@@ -26,6 +26,7 @@ export function checkAccess(
   { database, orgId }: ApiContext,
   backOfficeKey: string,
 ): (request: FastifyRequest) => Promise<void> {
+  const findSession = sessionFinder(database);
   return async (request) => {
     const { access = 'session' } = request.routeOptions.config;
     if (access === 'public') return;
@@ -39,7 +40,7 @@ export function checkAccess(
       return;
     }
 
-    const session = token ? await findSession(database, token) : undefined;
+    const session = token ? await findSession(token) : undefined;
     if (session?.user.orgId !== orgId) throw new ApiError('unauthenticated', 'Sign in to continue');
     request.session = session;
     request.epoch = session.epoch;

@@ -1,8 +1,10 @@
-import { boolean, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /** One row, which the migration inserts. */
 export const serverState = pgTable('server_state', {
   singleton: boolean('singleton').primaryKey().default(true),
   epoch: uuid('epoch').notNull().defaultRandom(),
   restoredAt: timestamp('restored_at', { withTimezone: true }),
+  /** Serials up to this may have been handed out after the backup that was last restored. */
+  skippedToSerial: integer('skipped_to_serial').notNull().default(0),
 });

@@ -2,6 +2,7 @@ import type { Role, User } from '@field-notices/domain';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { createHash, randomBytes } from 'node:crypto';
 import { ApiError } from '../api/ApiError';
+import { batched } from '../database/batched';
 import type { Database, Queries } from '../database/Database';
 import { installations, sessions, users } from './tables';
 
@@ -10,8 +11,8 @@ export interface Session {
   user: User;
   deviceId: string;
   epoch: string;
-  /** The data has been restored from a backup, so some sign-ins and blocks may be forgotten. */
-  restored: boolean;
+  /** Null unless the data has been restored from a backup. */
+  daysSinceRestore: number | null;
 }
 
 export const hashToken = (token: string): string =>
@@ -44,20 +45,24 @@ export async function openSession(
   return token;
 }
 
-const FIND_SESSION = {
-  name: 'find-session',
+const FIND_SESSIONS = {
+  name: 'find-sessions',
   text: `
-    select s.token_hash as "tokenHash", s.device_id as "deviceId",
-      state.epoch, state.restored_at is not null as restored,
+    select s.token_hash as "tokenHash", s.device_id as "deviceId", state.epoch,
+      extract(day from now() - state.restored_at)::int as "daysSinceRestore",
       json_build_object('id', u.id, 'directoryId', u.directory_id, 'displayName', u.display_name,
         'officerNumber', u.officer_number, 'role', u.role, 'orgId', u.org_id) as "user"
     from sessions s join users u on u.id = s.user_id, server_state state
-    where s.token_hash = $1 and s.revoked_at is null and s.expires_at > now()`,
+    where s.token_hash = any($1) and s.revoked_at is null and s.expires_at > now()`,
 };
 
-export async function findSession(database: Queries, token: string): Promise<Session | undefined> {
-  return (await database.query<Session>(FIND_SESSION, [hashToken(token)]))[0];
-}
+/** Nothing is cached, so a sign-out takes effect at once in every process. */
+export const sessionFinder = (database: Queries): ((token: string) => Promise<Session | undefined>) =>
+  batched(async (tokens) => {
+    const hashes = tokens.map(hashToken);
+    const found = await database.query<Session>(FIND_SESSIONS, [hashes]);
+    return hashes.map((hash) => found.find(({ tokenHash }) => tokenHash === hash));
+  });
 
 /** Ends the open sessions that match, or all of them. */
 export async function revokeSessions({ orm }: Queries, matching?: SQL): Promise<void> {

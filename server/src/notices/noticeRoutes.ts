@@ -1,0 +1,75 @@
+import {
+  backOfficeIdFor,
+  fieldEventSchema,
+  noticeReceiptSchema,
+  noticeSchema,
+  receiptSchema,
+  withdrawReceiptSchema,
+  withdrawRequestSchema,
+} from '@field-notices/domain';
+import { z } from 'zod';
+import type { ApiRoutes } from '../api/ApiRoutes';
+import { envelopeOf, utcStamp } from '../api/envelope';
+import { requireSameIds } from '../api/requireSameIds';
+import { noticeReceiver } from './noticeReceiver';
+import { receiveEvent, receiveWithdrawal } from './receiveEvent';
+
+export const noticeParams = z.object({ id: z.uuid() });
+
+/** The routes that write. Each answers only after its commit, and is safe to repeat. */
+export const noticeRoutes: ApiRoutes = async (app, { database, onQueued }) => {
+  const receiveNotice = noticeReceiver(database);
+
+  app.put(
+    '/infringements/:id',
+    {
+      schema: {
+        summary: 'Store an issued notice',
+        params: noticeParams,
+        body: noticeSchema,
+        response: { 200: noticeReceiptSchema },
+      },
+    },
+    async ({ session, params: { id }, body }) => {
+      requireSameIds([id, body.id]);
+      const receivedAt = utcStamp(await receiveNotice(session, body));
+      onQueued();
+      return { ...envelopeOf(session), id, backOfficeId: backOfficeIdFor(id), receivedAt };
+    },
+  );
+
+  app.put(
+    '/infringements/:id/events/:eventId',
+    {
+      schema: {
+        summary: 'Record printing, service or added evidence',
+        params: noticeParams.extend({ eventId: z.uuid() }),
+        body: fieldEventSchema,
+        response: { 200: receiptSchema },
+      },
+    },
+    async ({ session, params, body }) => {
+      requireSameIds([params.id, body.infringementId], [params.eventId, body.id]);
+      await receiveEvent(database, session, body);
+      onQueued();
+      return { ...envelopeOf(session), id: body.id };
+    },
+  );
+
+  app.post(
+    '/infringements/:id/withdraw',
+    {
+      schema: {
+        summary: 'Withdraw a notice (supervisors only)',
+        params: noticeParams,
+        body: withdrawRequestSchema,
+        response: { 200: withdrawReceiptSchema },
+      },
+    },
+    async ({ session, params: { id }, body }) => {
+      const withdrawal = await receiveWithdrawal(database, session, id, body);
+      onQueued();
+      return { ...envelopeOf(session), id, withdrawal };
+    },
+  );
+};

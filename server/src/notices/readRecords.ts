@@ -1,0 +1,43 @@
+import {
+  backOfficeIdFor,
+  milestoneEvent,
+  openingEvents,
+  type AuditEvent,
+  type Notice,
+  type NoticeRecord,
+} from '@field-notices/domain';
+import { inArray } from 'drizzle-orm';
+import { utcStamp } from '../api/envelope';
+import type { Queries } from '../database/Database';
+import { remoteIdFor } from '../evidence/remoteIdFor';
+import { evidence } from '../evidence/tables';
+import { events, type notices } from './tables';
+
+/** The audit events that follow from a notice's own row. */
+export const milestonesOf = (notice: Notice, receivedAt: Date): AuditEvent[] => [
+  ...openingEvents(notice),
+  milestoneEvent(notice, 'synced', utcStamp(receivedAt)),
+];
+
+type NoticeRow = Pick<typeof notices.$inferSelect, 'id' | 'body' | 'receivedAt'>;
+
+/** Adds its events and evidence to each of a page of notices. */
+export async function readRecords({ orm }: Queries, rows: NoticeRow[]): Promise<NoticeRecord[]> {
+  if (rows.length === 0) return [];
+  const records = new Map<string, NoticeRecord>();
+  for (const { id, body: notice, receivedAt } of rows) {
+    const backOfficeId = backOfficeIdFor(id);
+    records.set(id, { notice, backOfficeId, events: milestonesOf(notice, receivedAt), evidence: [] });
+  }
+
+  const ids = [...records.keys()];
+  const [eventRows, evidenceRows] = await Promise.all([
+    orm.select().from(events).where(inArray(events.noticeId, ids)).orderBy(events.sequence),
+    orm.select().from(evidence).where(inArray(evidence.noticeId, ids)).orderBy(evidence.place),
+  ]);
+  for (const { noticeId, body } of eventRows) records.get(noticeId)?.events.push(body);
+  for (const { noticeId, body } of evidenceRows) {
+    records.get(noticeId)?.evidence.push({ ...body, remoteId: remoteIdFor(body) });
+  }
+  return [...records.values()];
+}
