@@ -19,13 +19,15 @@ CREATE TABLE "delivery_leases" (
 CREATE TABLE "server_state" (
 	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
-	"restored_at" timestamp with time zone
+	"restored_at" timestamp with time zone,
+	"skipped_to_serial" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "evidence" (
 	"notice_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"kind" text NOT NULL,
+	"place" integer NOT NULL,
 	"body" json NOT NULL,
 	"flags" json NOT NULL,
 	"delivered_by" uuid NOT NULL,
@@ -138,6 +140,7 @@ ALTER TABLE "events" ADD CONSTRAINT "events_notice_id_notices_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_installations_device_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."installations"("device_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "deliveries_held" ON "deliveries" USING btree ("notice_id") WHERE "deliveries"."retry_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "evidence_in_order" ON "evidence" USING btree ("notice_id","kind","place");--> statement-breakpoint
 CREATE UNIQUE INDEX "events_one_withdrawal" ON "events" USING btree ("notice_id") WHERE "events"."action" = 'withdrawn';--> statement-breakpoint
 CREATE INDEX "notice_changes_in_order" ON "notice_changes" USING btree ("org_id","changed_in","notice_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notices_first_with_number" ON "notices" USING btree ("org_id","notice_number") WHERE not "notices"."repeats_number";--> statement-breakpoint

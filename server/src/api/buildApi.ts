@@ -70,7 +70,13 @@ export async function buildApi(options: ApiOptions): Promise<FastifyInstance> {
       },
     );
     await api.register(signInRoutes, { ...options, ...context });
-    for (const routes of [referenceRoutes, numberBlockRoutes, noticeRoutes, noticeListRoutes, evidenceRoutes]) {
+    for (const routes of [
+      referenceRoutes,
+      numberBlockRoutes,
+      noticeRoutes,
+      noticeListRoutes,
+      evidenceRoutes,
+    ]) {
       await api.register(routes, context);
     }
   });

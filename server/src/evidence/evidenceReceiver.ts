@@ -38,7 +38,11 @@ const READ_HOLDINGS = {
     order by turn`,
 };
 
-function evidenceFlags({ id, kind, sha256, addedAfterIssue }: Evidence, notice: Notice, place: number): Flag[] {
+function evidenceFlags(
+  { id, kind, sha256, addedAfterIssue }: Evidence,
+  notice: Notice,
+  place: number,
+): Flag[] {
   const listed = notice.evidence.find((each) => each.id === id);
   return [
     ...flagIf(
@@ -72,7 +76,10 @@ export function evidenceReceiver(
     const authorFlags = await vouchFor(database, session, { notice, actorId: evidence.capturedBy });
     const most = EVIDENCE_LIMITS[kind] * DEVICES_PER_NOTICE;
     if (held.first?.sha256 !== evidence.sha256 && held.place + held.conflicts > most) {
-      throw new ApiError('tooLarge', `This notice has reached the server's limit of ${most} ${kind} items`);
+      throw new ApiError(
+        'tooLarge',
+        `This notice has reached the server's limit of ${most} ${kind} items`,
+      );
     }
 
     await folder.save(evidence, bytes);

@@ -31,10 +31,17 @@ async function removeAbandoned(incoming: string): Promise<void> {
 
 async function writeChecked(path: string, evidence: Evidence, bytes: Readable): Promise<void> {
   const hash = createHash('sha256');
-  const file = createWriteStream(path, { mode: 0o640, flush: true, highWaterMark: WRITE_BUFFER_BYTES });
+  const file = createWriteStream(path, {
+    mode: 0o640,
+    flush: true,
+    highWaterMark: WRITE_BUFFER_BYTES,
+  });
   const written = pipeline(bytes, file);
   bytes.on('data', (chunk: Buffer) => hash.update(chunk));
-  await written;
+  await written.catch((error: NodeJS.ErrnoException) => {
+    // Only the disk's errors name a system call. The rest are the upload's.
+    throw error.syscall ? error : new ApiError('hashMismatch', 'The upload was cut short');
+  });
   if (file.bytesWritten !== evidence.sizeBytes || hash.digest('hex') !== evidence.sha256) {
     throw new ApiError('hashMismatch', 'The file differs from its stated size or SHA-256');
   }

@@ -4,7 +4,12 @@ import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import { ApiError } from '../api/ApiError';
 
-export const UPLOAD_LIMITS = { fileSize: MAX_EVIDENCE_BYTES, fieldSize: 16 * 1024, files: 1, fields: 1 };
+export const UPLOAD_LIMITS = {
+  fileSize: MAX_EVIDENCE_BYTES,
+  fieldSize: 16 * 1024,
+  files: 1,
+  fields: 1,
+};
 
 const tooLarge = (): ApiError =>
   new ApiError('tooLarge', `Evidence can be at most ${MAX_EVIDENCE_BYTES / 1024 / 1024} MB`);
@@ -17,7 +22,8 @@ function parseMetadata(value: unknown): Evidence {
   const parsed = evidenceSchema.safeParse(typeof value === 'string' ? JSON.parse(value) : value);
   if (parsed.error) {
     const { issues } = parsed.error;
-    if (issues.some(({ path, code }) => path[0] === 'sizeBytes' && code === 'too_big')) throw tooLarge();
+    if (issues.some(({ path, code }) => path[0] === 'sizeBytes' && code === 'too_big'))
+      throw tooLarge();
     if (issues.length === 1 && issues[0]?.path[0] === 'mediaType') throw unsupported();
     throw new ApiError('invalid', z.prettifyError(parsed.error));
   }
@@ -27,9 +33,14 @@ function parseMetadata(value: unknown): Evidence {
 }
 
 /** Reads as far as the start of the file, so that a refusal need not wait for the rest. */
-export async function readUpload(request: FastifyRequest): Promise<{ evidence: Evidence; bytes: Readable }> {
+export async function readUpload(
+  request: FastifyRequest,
+): Promise<{ evidence: Evidence; bytes: Readable }> {
   if (!request.isMultipart()) throw new ApiError('unsupportedType', 'Send multipart/form-data');
-  if (Number(request.headers['content-length']) > MAX_EVIDENCE_BYTES + 2 * UPLOAD_LIMITS.fieldSize) {
+  if (
+    Number(request.headers['content-length']) >
+    MAX_EVIDENCE_BYTES + 2 * UPLOAD_LIMITS.fieldSize
+  ) {
     throw tooLarge();
   }
   try {

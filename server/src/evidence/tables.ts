@@ -15,5 +15,8 @@ export const evidence = pgTable(
     place: integer('place').notNull(),
     ...receivedColumns<Evidence>(),
   },
-  (table) => [primaryKey({ columns: [table.noticeId, table.id] }), uniqueIndex('evidence_in_order').on(table.noticeId, table.kind, table.place)],
+  (table) => [
+    primaryKey({ columns: [table.noticeId, table.id] }),
+    uniqueIndex('evidence_in_order').on(table.noticeId, table.kind, table.place),
+  ],
 );

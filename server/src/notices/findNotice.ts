@@ -7,7 +7,11 @@ export const noSuchNotice = (): ApiError =>
   new ApiError('notFound', 'The server does not hold this notice');
 
 /** Another organisation's notice is as good as absent. */
-export async function findNotice(database: Queries, { user }: Session, id: string): Promise<Notice> {
+export async function findNotice(
+  database: Queries,
+  { user }: Session,
+  id: string,
+): Promise<Notice> {
   const [row] = await database.query<{ body: Notice }>(
     { name: 'find-notice', text: 'select body from notices where id = $1 and org_id = $2' },
     [id, user.orgId],

@@ -49,7 +49,9 @@ function clockFlags({ clockSkewMs, issuedAt }: Notice): Flag[] {
   const skewMs = aheadMs > DOUBTFUL_SKEW_MS ? aheadMs : (clockSkewMs ?? 0);
   if (Math.abs(skewMs) <= DOUBTFUL_SKEW_MS) return [];
   const minutes = Math.round(Math.abs(skewMs) / MINUTE_MS);
-  return [flag('clockSkew', `The device's clock was ${minutes} min ${skewMs > 0 ? 'fast' : 'slow'}`)];
+  return [
+    flag('clockSkew', `The device's clock was ${minutes} min ${skewMs > 0 ? 'fast' : 'slow'}`),
+  ];
 }
 
 /** A notice on a windscreen exists whatever the server thinks, so doubts never refuse one. */

@@ -41,7 +41,14 @@ const INSERT_NOTICES = {
 function valuesOf({ notice, flags, deliveredBy, repeatsNumber }: NewNotice): unknown[] {
   const { id } = notice;
   const backOfficeId = backOfficeIdFor(id);
-  const message: BackOfficeMessage = { id, noticeId: id, flags, type: 'notice', backOfficeId, notice };
+  const message: BackOfficeMessage = {
+    id,
+    noticeId: id,
+    flags,
+    type: 'notice',
+    backOfficeId,
+    notice,
+  };
   return [
     id,
     notice.orgId,
@@ -69,5 +76,7 @@ export async function insertNotices(
     INSERT_NOTICES,
     columnsOf(batch.map(valuesOf)),
   );
-  return batch.map((_, index) => stored.find(({ place }) => place === index + 1)?.receivedAt ?? null);
+  return batch.map(
+    (_, index) => stored.find(({ place }) => place === index + 1)?.receivedAt ?? null,
+  );
 }

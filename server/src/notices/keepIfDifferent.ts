@@ -27,7 +27,10 @@ export async function keepIfDifferent(
   const heading = {
     id: derivedUuid(text, noticeId),
     noticeId,
-    flags: [...flags, flag('differentBody', `Another ${kind} arrived first with this id, and stands`)],
+    flags: [
+      ...flags,
+      flag('differentBody', `Another ${kind} arrived first with this id, and stands`),
+    ],
   };
   await appendToNotice(database, session, {
     statement: APPEND_CONFLICT,

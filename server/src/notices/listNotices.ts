@@ -46,7 +46,9 @@ export async function listNotices(
   const end = rows.at(-1);
   return {
     records: await readRecords(database, rows),
-    cursor: end ? formatCursor({ epoch, rank: String(end.issuedAtMs), id: end.id }) : (before ?? ''),
+    cursor: end
+      ? formatCursor({ epoch, rank: String(end.issuedAtMs), id: end.id })
+      : (before ?? ''),
     hasMore: found.length > limit,
   };
 }

@@ -1,4 +1,8 @@
-import { noticeChangesQuerySchema, noticeListQuerySchema, noticePageSchema } from '@field-notices/domain';
+import {
+  noticeChangesQuerySchema,
+  noticeListQuerySchema,
+  noticePageSchema,
+} from '@field-notices/domain';
 import type { ApiRoutes } from '../api/ApiRoutes';
 import { envelopeOf } from '../api/envelope';
 import { listChanges } from './listChanges';

@@ -12,7 +12,9 @@ import { notices } from './tables';
 import { vouchFor } from './vouchFor';
 
 /** Makes the function that stores a notice, and answers when the server first had it. */
-export function noticeReceiver(database: Queries): (session: Session, notice: Notice) => Promise<Date> {
+export function noticeReceiver(
+  database: Queries,
+): (session: Session, notice: Notice) => Promise<Date> {
   const readFacts = batched((batch: readonly Notice[]) => readNoticeFacts(database, batch));
   const insert = batched((batch: readonly NewNotice[]) => insertNotices(database, batch));
 

@@ -17,7 +17,10 @@ const READ_FACTS = {
     order by place`,
 };
 
-export function readNoticeFacts(database: Queries, batch: readonly Notice[]): Promise<NoticeFacts[]> {
+export function readNoticeFacts(
+  database: Queries,
+  batch: readonly Notice[],
+): Promise<NoticeFacts[]> {
   const asked = batch.map(({ orgId, offenceCode, deviceId, noticeNumber }) => [
     orgId,
     cleanText(offenceCode),

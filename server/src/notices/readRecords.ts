@@ -27,7 +27,12 @@ export async function readRecords({ orm }: Queries, rows: NoticeRow[]): Promise<
   const records = new Map<string, NoticeRecord>();
   for (const { id, body: notice, receivedAt } of rows) {
     const backOfficeId = backOfficeIdFor(id);
-    records.set(id, { notice, backOfficeId, events: milestonesOf(notice, receivedAt), evidence: [] });
+    records.set(id, {
+      notice,
+      backOfficeId,
+      events: milestonesOf(notice, receivedAt),
+      evidence: [],
+    });
   }
 
   const ids = [...records.keys()];

@@ -33,7 +33,11 @@ const appendEvent = (
     message: { id: event.id, noticeId: event.infringementId, flags, type: 'event', event },
   });
 
-export async function receiveEvent(database: Queries, session: Session, event: FieldEvent): Promise<void> {
+export async function receiveEvent(
+  database: Queries,
+  session: Session,
+  event: FieldEvent,
+): Promise<void> {
   const noticeId = event.infringementId;
   const notice = await findNotice(database, session, noticeId);
   const flags = await vouchFor(database, session, { notice, actorId: event.userId });
@@ -43,7 +47,13 @@ export async function receiveEvent(database: Queries, session: Session, event: F
     .select()
     .from(events)
     .where(and(eq(events.noticeId, noticeId), eq(events.id, event.id)));
-  await keepIfDifferent(database, session, { kind: 'event', body: event, first: first?.body, noticeId, flags });
+  await keepIfDifferent(database, session, {
+    kind: 'event',
+    body: event,
+    first: first?.body,
+    noticeId,
+    flags,
+  });
 }
 
 /** Returns the withdrawal that stands, which is the first that the server received. */
@@ -59,7 +69,11 @@ export async function receiveWithdrawal(
     throw new ApiError('forbidden', 'Only a supervisor can withdraw a notice');
   }
   const notice = await findNotice(database, session, noticeId);
-  const flags = await vouchFor(database, session, { notice, actorId: userId, supervisorOnly: true });
+  const flags = await vouchFor(database, session, {
+    notice,
+    actorId: userId,
+    supervisorOnly: true,
+  });
 
   // If a restore forgot who withdrew it, the supervisor who delivers it answers for it.
   const [actor = user] = await database.orm
@@ -81,6 +95,7 @@ export async function receiveWithdrawal(
     .select()
     .from(events)
     .where(and(eq(events.noticeId, noticeId), eq(events.action, 'withdrawn')));
-  if (first?.body.action !== 'withdrawn') throw new ApiError('conflict', 'Another event has this id');
+  if (first?.body.action !== 'withdrawn')
+    throw new ApiError('conflict', 'Another event has this id');
   return first.body;
 }

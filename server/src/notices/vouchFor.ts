@@ -9,7 +9,10 @@ import { flag } from './flags';
 const RESTORE_GRACE_DAYS = 30;
 
 /** A restore forgets the sign-ins since the backup, and must not strand what those people recorded. */
-function signInMayBeForgotten({ user, deviceId, daysSinceRestore }: Session, notice: Notice): boolean {
+function signInMayBeForgotten(
+  { user, deviceId, daysSinceRestore }: Session,
+  notice: Notice,
+): boolean {
   if (daysSinceRestore === null) return false;
   if (user.role === 'supervisor') return true;
   const atHand = notice.deviceId === deviceId || mayAccess(user, notice);

@@ -33,7 +33,10 @@ export function allocateBlock(
     }
     const end = Math.min(start + BLOCK_SIZE - 1, LAST_SERIAL);
     const block = { id, deviceId, prefix, start, end };
-    await orm.update(numberCounters).set({ lastSerial: end }).where(eq(numberCounters.orgId, orgId));
+    await orm
+      .update(numberCounters)
+      .set({ lastSerial: end })
+      .where(eq(numberCounters.orgId, orgId));
     await orm.insert(numberBlocks).values({ ...block, orgId, requestedBy });
     return block;
   });

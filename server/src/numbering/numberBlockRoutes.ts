@@ -2,7 +2,7 @@ import { blockReplySchema, blockRequestSchema } from '@field-notices/domain';
 import { ApiError } from '../api/ApiError';
 import type { ApiRoutes } from '../api/ApiRoutes';
 import { envelopeOf } from '../api/envelope';
-import { readOrganisation } from '../organisations/organisations';
+import { readOrganisation } from '../reference/organisations';
 import { allocateBlock } from './allocateBlock';
 
 export const numberBlockRoutes: ApiRoutes = async (app, { database }) => {

@@ -57,7 +57,9 @@ const FIND_SESSIONS = {
 };
 
 /** Nothing is cached, so a sign-out takes effect at once in every process. */
-export const sessionFinder = (database: Queries): ((token: string) => Promise<Session | undefined>) =>
+export const sessionFinder = (
+  database: Queries,
+): ((token: string) => Promise<Session | undefined>) =>
   batched(async (tokens) => {
     const hashes = tokens.map(hashToken);
     const found = await database.query<Session>(FIND_SESSIONS, [hashes]);

@@ -1,6 +1,6 @@
 import { errorReplySchema, replySchema } from '@field-notices/domain';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createTestApi, type TestApi } from './support/createTestApi';
+import { createTestApi, type TestApi } from '../support/createTestApi';
 
 let api: TestApi;
 beforeAll(async () => {
