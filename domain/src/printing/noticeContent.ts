@@ -81,7 +81,7 @@ export function noticeContent(notice: Notice, { copy, withdrawnAt }: Standing): 
     offence: {
       description: notice.offence.description,
       facts: particularsOf({
-        When: `${formatLongDate(occurredAt)} at ${formatClockTime(occurredAt)}`,
+        When: `${formatLongDate(occurredAt)}, ${formatClockTime(occurredAt)}`,
         Where: notice.address || 'Recorded by GPS. Ask the council for details.',
         Code: notice.offenceCode,
         Legislation: notice.offence.legislationRef,

@@ -30,7 +30,8 @@ const factColumns =
     if (all.length < 4 || width < 2 * COLUMN_WIDTH) return facts(all, scale)(width);
     const half = Math.ceil(all.length / 2);
     const [first, second] = [facts(all.slice(0, half), scale), facts(all.slice(half), scale)];
-    return row(scale.space, [first], [second])(width);
+    // The second column is the wider, so that a microchip number stays on one line.
+    return row(scale.space, [first, Math.floor(width * 0.43)], [second])(width);
   };
 
 function heading(content: NoticeContent, scale: TypeScale, sheet: boolean): Block {

@@ -1,11 +1,10 @@
-import { figure, frame, inset, row, rule, stack, text, type Block } from './blocks';
+import { figure, frame, inset, row, rule, stack, text, type Block, type Column } from './blocks';
 import type { Payment } from './noticeContent';
 import { qrCode } from './qrCode';
 import type { TypeScale } from './typeScale';
 
 /** The narrowest column in which the due date and reference still stand out. */
 const FIGURES_WIDTH = 130;
-const BILLER_WIDTH = 84;
 
 /** The box that holds all a payer needs: how much, by when, and what to quote or scan. */
 export function paymentPanel(payment: Payment, scale: TypeScale): Block {
@@ -24,10 +23,12 @@ export function paymentPanel(payment: Payment, scale: TypeScale): Block {
   const caption = payment.opensPaymentPage ? 'Scan to pay' : 'Scan reference';
   const scan = stack(space * 0.75, code.block, text(caption, { ...small, align: 'center' }));
 
+  const billerWidth = Math.ceil(small.size * 8.3);
+
   const across = (): Block => {
-    const fine = bpay && stack(space / 2, rule(1), row(space, [bpay.biller], [bpay.reference]));
-    const terms = stack(space, row(space, [due], [reference]), fine);
-    return inset(space, space, row(space * 1.5, [amount, 170], [terms], [scan, code.side]));
+    const fine: Column[] = bpay ? [[stack(space * 1.5, bpay.biller, bpay.reference), billerWidth]] : [];
+    const terms = stack(space, due, reference);
+    return inset(space, space, row(space, [amount, 184], [terms], ...fine, [scan, code.side]));
   };
 
   const down = (width: number): Block => {
@@ -36,7 +37,7 @@ export function paymentPanel(payment: Payment, scale: TypeScale): Block {
       width - code.side - 3 * space >= FIGURES_WIDTH
         ? row(space, [figures], [scan, code.side])
         : stack(space * 1.5, figures, scan);
-    const fine = bpay && row(space, [bpay.biller, BILLER_WIDTH], [bpay.reference]);
+    const fine = bpay && row(space, [bpay.biller, billerWidth], [bpay.reference]);
     return stack(
       0,
       inset(space, space, main),
