@@ -26,7 +26,9 @@ export function paymentPanel(payment: Payment, scale: TypeScale): Block {
   const billerWidth = Math.ceil(small.size * 8.3);
 
   const across = (): Block => {
-    const fine: Column[] = bpay ? [[stack(space * 1.5, bpay.biller, bpay.reference), billerWidth]] : [];
+    const fine: Column[] = bpay
+      ? [[stack(space * 1.5, bpay.biller, bpay.reference), billerWidth]]
+      : [];
     const terms = stack(space, due, reference);
     return inset(space, space, row(space, [amount, 184], [terms], ...fine, [scan, code.side]));
   };

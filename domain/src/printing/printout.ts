@@ -8,6 +8,7 @@ export interface Printout {
   /** Names the print job and the PDF. */
   name: string;
   html: string;
+  roll: boolean;
   widthPt: number;
   heightPt: number;
   /** Blank paper above and below each page, for printers that ignore the page's own margins. */
@@ -61,6 +62,7 @@ main{width:${measure}px;margin:0 auto}`;
       `<meta name="format-detection" content="telephone=no,address=no,email=no,date=no">` +
       `<title>${escapeHtml(name)}</title><style>${FONT_FACES}${STYLES}${geometry}</style></head>` +
       `<body><main>${body}</main></body></html>`,
+    roll: sheetPt === null,
     widthPt,
     heightPt,
     pageMarginPt,

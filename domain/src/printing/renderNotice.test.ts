@@ -5,9 +5,11 @@ import { countLines } from './countLines';
 import { PAPERS, paymentOf, renderNotice } from '.';
 
 const wordsOf = (notice, options = {}) =>
-  [...renderNotice(notice, { paper: '80mm', ...options }).html.matchAll(/<(?:p|h\d) [^>]*>([^<]*)/g)].map(
-    ([, words]) => words,
-  );
+  [
+    ...renderNotice(notice, { paper: '80mm', ...options }).html.matchAll(
+      /<(?:p|h\d) [^>]*>([^<]*)/g,
+    ),
+  ].map(([, words]) => words);
 
 const withCouncil = (council, category = 'vehicle') => {
   const notice = specimenNotice(category);
@@ -27,7 +29,11 @@ describe('renderNotice', () => {
 
   test('prints the council’s wording, and a neutral default where it is blank', () => {
     const words = wordsOf(
-      withCouncil({ noticeTitle: 'Expiation Notice', reviewWording: 'Write to us.', courtWording: ' \n' }),
+      withCouncil({
+        noticeTitle: 'Expiation Notice',
+        reviewWording: 'Write to us.',
+        courtWording: ' \n',
+      }),
     );
     expect(words).toEqual(expect.arrayContaining(['Expiation Notice', 'Write to us.']));
     expect(words[words.indexOf('Go to court') + 1]).toMatch(/^You may choose/);
@@ -77,14 +83,18 @@ describe('renderNotice', () => {
   });
 
   test('a roll grows with its content, and A4 does not', () => {
-    const length = (words, paper) => renderNotice(noticeFilledWith('person', words), { paper }).heightPt;
+    const length = (words, paper) =>
+      renderNotice(noticeFilledWith('person', words), { paper }).heightPt;
     expect(length('word '.repeat(50), '58mm')).toBeGreaterThan(2 * length('word', '58mm'));
     expect(length('word '.repeat(50), 'a4')).toBe(842);
   });
 });
 
 test.each([
-  ['https://pay.example/{reference}?again={reference}', 'https://pay.example/KC00012344?again=KC00012344'],
+  [
+    'https://pay.example/{reference}?again={reference}',
+    'https://pay.example/KC00012344?again=KC00012344',
+  ],
   ['https://pay.example/fines', 'https://pay.example/fines'],
   ['', 'KC00012344'],
 ])('the payment address "%s" gives the code %s', (paymentUrl, code) => {
