@@ -1,9 +1,15 @@
-import type { FileStore } from '@/services/device/ports';
+import type { FileLink, FileStore } from '@/services/device/ports';
 
 export class MemoryFiles implements FileStore {
   readonly contents = new Map<string, Uint8Array>();
+  /** What the camera and the microphone have left, by address. The system may empty it. */
+  readonly cache = new Map<string, Uint8Array>();
+  /** Where the app's folder is for now. */
+  home = 'file:///app-1/';
+  free = 2 ** 33;
 
   async write(path: string, bytes: Uint8Array): Promise<void> {
+    if (bytes.length > this.free) throw new Error('ENOSPC (No space left on device)');
     this.contents.set(path, bytes.slice());
   }
 
@@ -22,6 +28,30 @@ export class MemoryFiles implements FileStore {
       path.slice(folder.length + 1).replace(/\/.*/, ''),
     );
     return [...new Set(names)];
+  }
+
+  async adopt(uri: string, path: string): Promise<void> {
+    const bytes = this.cache.get(uri);
+    if (!bytes) throw new Error(`No file at ${uri}`);
+    this.cache.delete(uri);
+    this.contents.set(path, bytes);
+  }
+
+  async link(path: string): Promise<FileLink> {
+    return { uri: this.home + path, release: () => undefined };
+  }
+
+  async freeBytes(): Promise<number> {
+    return this.free;
+  }
+
+  async clearScratch(): Promise<void> {
+    this.cache.clear();
+  }
+
+  /** What an image view would load from a link. */
+  load(uri: string): Promise<Uint8Array> {
+    return this.read(uri.replace(this.home, ''));
   }
 
   private under(folder: string): string[] {

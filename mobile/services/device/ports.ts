@@ -14,6 +14,12 @@ export interface Clock {
   timer(): ClockReading['taken'];
 }
 
+/** An address from which an image view or a player can load a file, until it is released. */
+export interface FileLink {
+  uri: string;
+  release(): void;
+}
+
 /** The app's private files. Paths are relative, because iOS moves the app's folder. */
 export interface FileStore {
   /** The file appears whole or not at all. Makes its folders. */
@@ -23,6 +29,12 @@ export interface FileStore {
   remove(path: string): Promise<void>;
   /** The names in a folder. A missing one is empty. */
   list(folder: string): Promise<string[]>;
+  /** Moves in a file that the camera or the microphone left in the cache. */
+  adopt(uri: string, path: string): Promise<void>;
+  link(path: string): Promise<FileLink>;
+  freeBytes(): Promise<number>;
+  /** Removes any unwatermarked image that a killed run left in the cache. */
+  clearScratch(): Promise<void>;
 }
 
 /** What every service may use. Each feature adds its own hardware beside it. */

@@ -1,13 +1,90 @@
+import type { Position, ShotLabel } from '@field-notices/domain';
 import type { Core } from '../createCore';
+import { Refusal } from '../Refusal';
 import type { SyncServices } from '../sync/createSyncServices';
-import type { EvidenceHardware } from './EvidenceHardware';
+import { beginCapture } from './beginCapture';
+import { stagedCaptures } from './captureRows';
+import { copyPhotos } from './copyPhotos';
+import { createCaptureQueue } from './createCaptureQueue';
+import { createEvidenceViewer, type Download, type OpenEvidence } from './createEvidenceViewer';
+import { createPermissions } from './createPermissions';
+import { createRecorder, type Recorder } from './createRecorder';
+import type { EvidenceHardware, MediaPermissions } from './EvidenceHardware';
+import { evidenceOverview, findHolder, type EvidenceOverview } from './evidenceOverview';
+import { isStorageLow } from './storage';
 
-export type EvidenceServices = object;
+export interface Shot {
+  label: ShotLabel | null;
+  position: Position;
+  /** Fires the shutter, and gives the address of the camera's file. */
+  shoot(): Promise<string>;
+}
+
+/** Every `noticeId` may be a draft's or an issued notice's. */
+export interface EvidenceService {
+  /** Null when the viewer has no such draft or notice. */
+  overview(noticeId: string): Promise<EvidenceOverview | null>;
+  /** Settles, with the photo's id, once the shot is on disk. It is saved afterwards. */
+  takePhoto(noticeId: string, shot: Shot): Promise<string>;
+  copyPhotos(fromId: string, toDraftId: string): Promise<void>;
+  /** Tries again to save a notice's failed captures. */
+  retry(noticeId: string): Promise<void>;
+  /** Removes a draft's evidence, or a capture that never became evidence. */
+  remove(noticeId: string, id: string): Promise<void>;
+  open: OpenEvidence;
+  isStorageLow(): Promise<boolean>;
+  /** Settles when nothing is being saved or cleared up. */
+  idle(): Promise<void>;
+  recorder: Recorder;
+  permissions: MediaPermissions;
+}
+
+export interface EvidenceServices {
+  evidence: EvidenceService;
+}
 
 export async function createEvidenceServices(
-  _core: Core,
-  _hardware: EvidenceHardware,
-  _sync: SyncServices,
+  core: Core,
+  hardware: EvidenceHardware,
+  sync: SyncServices,
 ): Promise<EvidenceServices> {
-  return {};
+  const { database, viewer, files, changes } = core;
+  const queue = createCaptureQueue(core, hardware);
+  const download: Download = (noticeId, id) =>
+    (sync as { api: { downloadEvidence: Download } }).api.downloadEvidence(noticeId, id);
+
+  const evidence: EvidenceService = {
+    overview: async (noticeId) => evidenceOverview(database, queue, viewer.user(), noticeId),
+
+    async takePhoto(noticeId, { label, position, shoot }) {
+      const capture = await beginCapture(core, queue, noticeId, 'photo');
+      await queue.stage({ ...capture, ...position, label, mediaType: 'image/jpeg' }, await shoot());
+      return capture.id;
+    },
+
+    copyPhotos: (fromId, toDraftId) => copyPhotos(core, queue, fromId, toDraftId),
+
+    async retry(noticeId) {
+      const staged = await stagedCaptures(database, noticeId);
+      await Promise.all(staged.filter(({ id }) => queue.failureOf(id)).map(queue.save));
+    },
+
+    async remove(noticeId, id) {
+      const user = viewer.user();
+      await database.write(['evidence'], async (sql) => {
+        const holder = await findHolder(sql, user, noticeId);
+        if (!holder) throw new Refusal('notFound');
+        if (holder.issued && !queue.failureOf(id)) throw new Refusal('alreadyIssued');
+        await sql.run('DELETE FROM staged_captures WHERE id = ? AND notice_id = ?', id, noticeId);
+        await sql.run('DELETE FROM evidence WHERE id = ? AND notice_id = ?', id, noticeId);
+      });
+    },
+
+    open: createEvidenceViewer(core, hardware, queue, download),
+    isStorageLow: () => isStorageLow(files),
+    idle: queue.idle,
+    recorder: createRecorder(core, hardware.microphone, queue),
+    permissions: createPermissions(hardware.permissions, changes),
+  };
+  return { evidence };
 }

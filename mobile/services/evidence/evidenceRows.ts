@@ -17,6 +17,19 @@ export const evidencePath = ({
 }: Pick<Evidence, 'id' | 'infringementId' | 'mediaType'>): string =>
   `${evidenceFolder(infringementId)}/${id}.${FILE_EXTENSIONS[mediaType]}`;
 
+export const thumbnailPath = ({
+  id,
+  infringementId,
+}: Pick<Evidence, 'id' | 'infringementId'>): string =>
+  `${evidenceFolder(infringementId)}/${id}.thumbnail.jpg`;
+
+/** Originals wait here, apart from anything that is shown or sent. */
+export const STAGING_FOLDER = 'staging';
+export const stagingPath = ({ id }: Pick<Evidence, 'id'>): string => `${STAGING_FOLDER}/${id}`;
+
+export const noRoomFor = (kind: Evidence['kind']): Refusal =>
+  new Refusal(kind === 'photo' ? 'tooManyPhotos' : 'tooManyClips');
+
 export async function evidenceOf(sql: Sql, noticeId: string): Promise<Evidence[]> {
   const rows = await sql.all<{ body: string }>(
     'SELECT body FROM evidence WHERE notice_id = ? ORDER BY seq',
@@ -49,9 +62,7 @@ export async function attachEvidence(
   if (addedAfterIssue && !(await findNotice(sql, user, noticeId))) throw new Refusal('notFound');
 
   const held = (await evidenceOf(sql, noticeId)).filter(({ kind }) => kind === item.kind);
-  if (held.length >= EVIDENCE_LIMITS[item.kind]) {
-    throw new Refusal(item.kind === 'photo' ? 'tooManyPhotos' : 'tooManyClips');
-  }
+  if (held.length >= EVIDENCE_LIMITS[item.kind]) throw noRoomFor(item.kind);
 
   const evidence = { ...item, addedAfterIssue };
   await insertEvidence(sql, evidence);
