@@ -1,13 +1,14 @@
+import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import type { MediaPermissions } from '../evidence/EvidenceHardware';
 
-// Both modules ask for the same microphone permission, and only expo-camera can read it in a
-// browser without prompting.
+// Both modules mean the same microphone permission. In a browser, expo-audio prompts when it only
+// checks, and expo-camera leaves the microphone on after it asks.
 const CALLS = {
   camera: { check: Camera.getCameraPermissionsAsync, ask: Camera.requestCameraPermissionsAsync },
   microphone: {
     check: Camera.getMicrophonePermissionsAsync,
-    ask: Camera.requestMicrophonePermissionsAsync,
+    ask: requestRecordingPermissionsAsync,
   },
 };
 

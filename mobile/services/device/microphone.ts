@@ -1,6 +1,6 @@
 import { AudioModule, RecordingPresets, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Microphone } from '../evidence/EvidenceHardware';
 
 // The only preset that is AAC on both platforms, cut down to what speech needs.
@@ -11,7 +11,9 @@ const AWAKE = 'recording';
 export const microphone: Microphone = {
   async record(maxSeconds, onEnded) {
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-    const recorder = new AudioModule.AudioRecorder(SPEECH);
+    // Unlike `prepareToRecordAsync`, the constructor reads its platform's options from the top level.
+    const own = Platform.OS === 'ios' ? SPEECH.ios : SPEECH.android;
+    const recorder = new AudioModule.AudioRecorder({ ...SPEECH, ...own });
     try {
       await recorder.prepareToRecordAsync(SPEECH);
       recorder.record({ forDuration: maxSeconds });

@@ -71,11 +71,13 @@ export function createCaptureQueue(core: Core, hardware: EvidenceHardware): Capt
       // If the system has emptied the cache, saving reports the loss.
       await files.adopt(capture.cacheUri, stagingPath(capture)).catch(() => undefined);
     }
-    for (const id of staged) {
-      if (!left.some(({ capture }) => capture.id === id)) await files.remove(stagingPath({ id }));
-    }
-    await files.clearScratch();
-    await database.run('UPDATE staged_captures SET restarts = restarts + 1').catch(() => undefined);
+    const strays = staged.filter((id) => !left.some(({ capture }) => capture.id === id));
+    // None of this may keep the camera shut, even on a full disk.
+    await Promise.allSettled([
+      ...strays.map((id) => files.remove(stagingPath({ id }))),
+      files.clearScratch(),
+      database.run('UPDATE staged_captures SET restarts = restarts + 1'),
+    ]);
     for (const { capture, restarts } of left) {
       if (restarts < MAX_RESTARTS) void save(capture);
       else await noteFailure(capture, null);
