@@ -1,3 +1,4 @@
 import type { FeatureScreens } from '@/app/routes';
+import { PrintScreen } from './PrintScreen';
 
-export const printingScreens: FeatureScreens = {};
+export const printingScreens: FeatureScreens = { Print: PrintScreen };

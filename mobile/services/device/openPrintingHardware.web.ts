@@ -12,8 +12,7 @@ async function printInFrame(html: string): Promise<void> {
     frame.onload = loaded;
     document.body.append(frame);
   });
-  const fonts = frame.contentDocument?.fonts ?? [];
-  await Promise.all([...fonts].map((font) => font.load()));
+  await frame.contentDocument?.fonts.ready;
   frame.contentWindow?.print();
 }
 

@@ -2,13 +2,12 @@ import { renderNotice, type Paper, type Printout } from '@field-notices/domain/p
 import type { Core } from '../createCore';
 import type { Notices, NoticeView } from '../notices/createNotices';
 import { Refusal } from '../Refusal';
-import type { PrinterSetUp } from './createPrinterSetUp';
+import type { PrinterChoices, PrinterSetUp } from './createPrinterSetUp';
 import type { PrintingHardware, Typeset } from './PrintingHardware';
 import { dropQuestion, readQuestion, saveQuestion, type PrintQuestion } from './printQuestion';
 
 /** A notice as the Print screen needs it. */
-export interface PrintView extends NoticeView {
-  paper: Paper;
+export interface PrintView extends NoticeView, PrinterChoices {
   /** Null while a withdrawal waits for the server, which may yet refuse it. */
   printout: Printout | null;
   question: PrintQuestion | null;
@@ -75,11 +74,11 @@ export function createPrinting(
     async view(noticeId) {
       const view = await notices.get(noticeId);
       if (!view) return null;
-      const { paper } = await setUp.choices();
+      const choices = await setUp.choices();
       return {
         ...view,
-        paper,
-        printout: view.withdrawalUnconfirmed ? null : typesetOf(view, paper)(1),
+        ...choices,
+        printout: view.withdrawalUnconfirmed ? null : typesetOf(view, choices.paper)(1),
         question:
           inDialog === noticeId ? null : await readQuestion(database, viewer.user(), noticeId),
       };
