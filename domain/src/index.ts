@@ -4,6 +4,8 @@ export * from './fields';
 export * from './money';
 export * from './notice/draft';
 export * from './notice/events';
+export * from './notice/followOn';
+export * from './notice/place';
 export * from './notice/snapshot';
 export * from './numbering';
 export * from './organisation';

@@ -12,8 +12,6 @@ import {
 import { cleanText } from '../text';
 import { dateOf, epochOf, type Stamp } from '../time';
 
-export * from './place';
-
 /** What a ranger fills in on Details. */
 export interface DraftFieldsOf<C extends Category> extends Position {
   category: C;
@@ -55,7 +53,10 @@ function subjectProblems(fields: DraftFields, now: Stamp, kind: 'errors' | 'warn
   return problems.map(({ field, code }) => ({ field: `subject.${field}`, code }));
 }
 
-function offenceErrors(fields: DraftFields, offence: Offence | null): Problem[] {
+export function offenceErrors(
+  fields: Pick<DraftFields, 'category' | 'offenceCode'>,
+  offence: Offence | null,
+): Problem[] {
   if (fields.offenceCode === '') return [{ field: 'offenceCode', code: 'offenceRequired' }];
   if (!offence?.active) return [{ field: 'offenceCode', code: 'offenceRetired' }];
   return problemIf(offence.category !== fields.category, 'offenceCode', 'offenceWrongCategory');

@@ -1,6 +1,7 @@
 import type { ReferenceAnimal, ReferencePerson, ReferenceVehicle } from '../reference';
 import { normalisePlate } from '../text';
 import { formatDayFirst } from '../time';
+import type { PersonSubject } from './person';
 import type { Match } from './prefill';
 
 export function vehicleMatch(vehicle: ReferenceVehicle): Match {
@@ -12,11 +13,10 @@ export function vehicleMatch(vehicle: ReferenceVehicle): Match {
   };
 }
 
-export function personMatch({ fullName, dob, address }: Omit<ReferencePerson, 'id'>): Match {
-  return {
-    values: { fullName, dob: dob ? formatDayFirst(dob) : '', address },
-    identifiers: { fullName: ['dob', 'address'] },
-  };
+export function personMatch(person: Omit<ReferencePerson, 'id'> & Partial<PersonSubject>): Match {
+  const { fullName, dob, address, idType, idNumber } = person;
+  const details = { dob: dob ? formatDayFirst(dob) : '', address, idType, idNumber };
+  return { values: { fullName, ...details }, identifiers: { fullName: Object.keys(details) } };
 }
 
 export function animalMatch(animal: ReferenceAnimal): Match {

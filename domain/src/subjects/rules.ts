@@ -1,9 +1,30 @@
 import type { CalendarDate, Stamp } from '../time';
 
+export type ProblemCode =
+  | 'regoRequired'
+  | 'regoInvalid'
+  | 'firstSeenAfterOffence'
+  | 'noState'
+  | 'nameRequired'
+  | 'dobInvalid'
+  | 'dobFuture'
+  | 'under18'
+  | 'noAddress'
+  | 'animalUnidentified'
+  | 'microchipUnusual'
+  | 'noLiablePerson'
+  | 'offenceRequired'
+  | 'offenceRetired'
+  | 'offenceWrongCategory'
+  | 'addressRequired'
+  | 'noPlaceName'
+  | 'occurredInFuture'
+  | 'photoRequired';
+
 /** Something amiss in a form. `field` is its react-hook-form path, and `code` is for `t()`. */
 export interface Problem {
   field: string;
-  code: string;
+  code: ProblemCode;
 }
 
 /** A labelled fact about a subject, as the notice prints it. */
@@ -44,7 +65,7 @@ export interface SubjectRules<Form, Subject> {
 
 export const THE_OWNER = 'The Owner';
 
-export const problemIf = (applies: boolean, field: string, code: string): Problem[] =>
+export const problemIf = (applies: boolean, field: string, code: ProblemCode): Problem[] =>
   applies ? [{ field, code }] : [];
 
 export const particularsOf = (facts: Record<string, string>): Particular[] =>

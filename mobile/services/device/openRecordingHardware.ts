@@ -1,5 +1,6 @@
 import type { RecordingHardware } from '../recording/RecordingHardware';
+import { location } from './location';
 
 export async function openRecordingHardware(): Promise<RecordingHardware> {
-  return {} as RecordingHardware;
+  return { location };
 }

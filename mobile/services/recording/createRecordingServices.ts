@@ -2,21 +2,43 @@ import type { Notice } from '@field-notices/domain';
 import type { Core } from '../createCore';
 import type { EvidenceServices } from '../evidence/createEvidenceServices';
 import { createDrafts, type Drafts } from './createDrafts';
+import { createDraftStarter, type DraftStarter } from './createDraftStarter';
+import { createHistory, type History } from './createHistory';
 import { issueNotice, type Terms } from './issueNotice';
+import { locate, type PlaceListener } from './locate';
 import type { RecordingHardware } from './RecordingHardware';
+import { reviewDraft, type DraftReview } from './reviewDraft';
 
 export interface RecordingServices {
   drafts: Drafts;
+  startDraft: DraftStarter;
+  history: History;
+  locate(listener: PlaceListener): () => void;
+  /** Null once the draft is issued or discarded. */
+  review(draftId: string): Promise<DraftReview | null>;
   issue(draftId: string, shown: Terms): Promise<Notice>;
 }
 
 export async function createRecordingServices(
   core: Core,
-  _hardware: RecordingHardware,
-  _evidence: EvidenceServices,
+  { location }: RecordingHardware,
+  { evidence }: EvidenceServices,
 ): Promise<RecordingServices> {
+  const drafts = createDrafts(core);
+  const history = createHistory(core);
   return {
-    drafts: createDrafts(core),
+    drafts,
+    history,
+    startDraft: createDraftStarter(core, {
+      drafts,
+      history,
+      copyPhotos: (fromId, toDraftId) => evidence.copyPhotos(fromId, toDraftId),
+    }),
+    locate: (listener) => locate(location, history, listener),
+    async review(draftId) {
+      const draft = await drafts.get(draftId);
+      return draft && reviewDraft(core.database, core.clock, draft);
+    },
     issue: (draftId, shown) => issueNotice(core, draftId, shown),
   };
 }

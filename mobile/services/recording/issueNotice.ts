@@ -1,23 +1,14 @@
-import {
-  detailErrors,
-  dueDateFor,
-  evidenceErrors,
-  freezeNotice,
-  openingEvents,
-  type Notice,
-} from '@field-notices/domain';
+import { freezeNotice, openingEvents, type Notice } from '@field-notices/domain';
 import type { Core } from '../createCore';
-import { evidenceOf } from '../evidence/evidenceRows';
 import { findNotice, insertEvents, insertNotice } from '../notices/noticeRows';
 import { takeNumber } from '../numbering/numberBlocks';
-import { findOffence, findOrganisation } from '../reference/referenceRows';
 import { Refusal } from '../Refusal';
-import { clockVerdict } from '../sync/clockReading';
 import { enqueue } from '../sync/outboxRows';
 import { findDraft } from './createDrafts';
+import { reviewDraft, type Proposal } from './reviewDraft';
 
-/** The penalty and due date that the ranger saw on Review. */
-export type Terms = Pick<Notice, 'penaltyCents' | 'dueDate'>;
+/** What the ranger saw on Review. Issue is refused if any of it is no longer so. */
+export type Terms = Pick<Notice, 'penaltyCents' | 'dueDate'> & Partial<Proposal>;
 
 /** Numbers, locks and queues a draft in one transaction. A second tap gets the same notice. */
 export async function issueNotice(
@@ -34,26 +25,12 @@ export async function issueNotice(
       return issued;
     }
 
-    const issuedAt = clock.now();
-    const { state, skewMs } = await clockVerdict(sql, clock);
-    if (state === 'wrong') throw new Refusal('clockWrong');
-    if (await sql.first('SELECT 1 FROM staged_captures WHERE notice_id = ?', draftId)) {
-      throw new Refusal('photosSaving');
-    }
-
-    const organisation = await findOrganisation(sql);
-    if (!organisation) throw new Refusal('noCouncilData');
-    const offence = await findOffence(sql, draft.fields.offenceCode);
-    const evidence = await evidenceOf(sql, draftId);
-    const photos = evidence.filter(({ kind }) => kind === 'photo');
-    const errors = [
-      ...detailErrors(draft.fields, offence, issuedAt),
-      ...evidenceErrors(draft.fields.category, photos.length),
-    ];
-    if (!offence || errors.length > 0) throw new Refusal('incomplete');
-
-    const dueDate = dueDateFor(issuedAt, organisation.defaultDueDays);
-    if (offence.penaltyCents !== shown.penaltyCents || dueDate !== shown.dueDate) {
+    const review = await reviewDraft(sql, clock, draft);
+    const { proposal, offence, organisation, evidence, at: issuedAt } = review;
+    if (review.clock.state === 'wrong') throw new Refusal('clockWrong');
+    if (review.photosSaving) throw new Refusal('photosSaving');
+    if (!proposal || !offence || review.errors.length > 0) throw new Refusal('incomplete');
+    if (JSON.stringify({ ...proposal, ...shown }) !== JSON.stringify(proposal)) {
       throw new Refusal('termsChanged');
     }
 
@@ -65,7 +42,7 @@ export async function issueNotice(
       organisation,
       evidence,
       issuedAt,
-      clockSkewMs: skewMs,
+      clockSkewMs: review.clock.skewMs,
       ...numbered,
     });
     await sql.run('DELETE FROM drafts WHERE id = ?', draftId);

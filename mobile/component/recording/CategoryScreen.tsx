@@ -1,0 +1,68 @@
+import { CATEGORIES } from '@field-notices/domain';
+import { Picker } from '@react-native-picker/picker';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Button } from '@/component/common/Button';
+import { CATEGORY_ICONS } from '@/component/common/categoryIcons';
+import { colours } from '@/component/common/colours';
+import { Header } from '@/component/common/Header';
+import { Icon } from '@/component/common/Icon';
+import { Screen } from '@/component/common/Screen';
+import { Txt } from '@/component/common/Txt';
+import { PageSkeleton } from '@/component/skeleton/PageSkeleton';
+import { useCategory } from './useCategory';
+
+// iOS draws a wheel of its own height. Android and browsers draw a drop-down.
+const PICKER_STYLE = Platform.select({
+  ios: {},
+  default: {
+    minHeight: 56,
+    color: colours.ink,
+    fontSize: 18,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+  },
+});
+
+export function CategoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { category, choose, start } = useCategory();
+  if (!category) return <PageSkeleton />;
+  return (
+    <Screen
+      header={<Header title={t('recording.category.title')} />}
+      footer={<Button label={t('common.next')} onPress={() => start(category)} />}
+    >
+      <View className="grow items-center justify-center gap-3 px-4">
+        <View className="rounded-full bg-plum-soft p-7">
+          <Icon name={CATEGORY_ICONS[category]} size={64} tone="plum" />
+        </View>
+        <Txt tone="label" className="text-center">
+          {t(`recording.category.about.${category}`)}
+        </Txt>
+      </View>
+      <View className="gap-1.5">
+        <Txt variant="label" className="px-1">
+          {t('recording.category.label')}
+        </Txt>
+        <View className="rounded-[26px] bg-field px-4">
+          <Picker
+            aria-label={t('recording.category.label')}
+            accessibilityLabel={t('recording.category.label')}
+            mode="dropdown"
+            selectedValue={category}
+            onValueChange={choose}
+            dropdownIconColor={colours.ink}
+            itemStyle={{ color: colours.ink }}
+            style={PICKER_STYLE}
+          >
+            {CATEGORIES.map((each) => (
+              <Picker.Item key={each} value={each} label={t(`common.category.${each}`)} />
+            ))}
+          </Picker>
+        </View>
+      </View>
+    </Screen>
+  );
+}
