@@ -14,6 +14,10 @@ export class FakeLocation implements LocationHardware {
     this.watchers.forEach(({ onFix }) => onFix(fix));
   }
 
+  async isPermitted(): Promise<boolean> {
+    return this.permitted;
+  }
+
   async watch(listener: FixListener): Promise<() => void> {
     if (!this.permitted) {
       listener.onDenied();

@@ -10,7 +10,7 @@ import { Header } from '@/component/common/Header';
 import { Icon } from '@/component/common/Icon';
 import { Screen } from '@/component/common/Screen';
 import { Txt } from '@/component/common/Txt';
-import { PageSkeleton } from '@/component/skeleton/PageSkeleton';
+import { LoadingStep } from './parts/LoadingStep';
 import { useCategory } from './useCategory';
 
 // iOS draws a wheel of its own height. Android and browsers draw a drop-down.
@@ -28,7 +28,7 @@ const PICKER_STYLE = Platform.select({
 export function CategoryScreen(): ReactElement {
   const { t } = useTranslation();
   const { category, choose, start } = useCategory();
-  if (!category) return <PageSkeleton />;
+  if (!category) return <LoadingStep />;
   return (
     <Screen
       header={<Header title={t('recording.category.title')} />}

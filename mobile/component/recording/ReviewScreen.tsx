@@ -8,7 +8,7 @@ import { Button } from '@/component/common/Button';
 import { Header } from '@/component/common/Header';
 import { Screen } from '@/component/common/Screen';
 import { Txt } from '@/component/common/Txt';
-import { PageSkeleton } from '@/component/skeleton/PageSkeleton';
+import { LoadingStep } from './parts/LoadingStep';
 import { ReviewDoubts } from './review/ReviewDoubts';
 import { ReviewPart } from './review/ReviewPart';
 import { reviewParts } from './review/reviewParts';
@@ -17,7 +17,7 @@ import { useReview } from './review/useReview';
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();
   const { review, staleData, issuing, failure, issue, edit } = useReview(route.params.draftId);
-  if (!review && !failure) return <PageSkeleton />;
+  if (!review && !failure) return <LoadingStep />;
   const proposal = review?.proposal;
 
   return (

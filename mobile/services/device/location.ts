@@ -6,6 +6,8 @@ import type { LocationHardware } from '../recording/RecordingHardware';
 const OLDEST_FIX_MS = 10_000;
 
 export const location: LocationHardware = {
+  isPermitted: async () => (await Location.getForegroundPermissionsAsync()).granted,
+
   async watch({ onFix, onDenied }) {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (!granted || !(await Location.hasServicesEnabledAsync())) {

@@ -2,6 +2,9 @@ import type { LocationHardware } from '../recording/RecordingHardware';
 
 // expo-location's web watch mixes up its ids with the browser's, and then reports nothing.
 export const location: LocationHardware = {
+  isPermitted: async () =>
+    (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted',
+
   async watch({ onFix, onDenied }) {
     const watchId = navigator.geolocation.watchPosition(
       ({ coords: { latitude, longitude, accuracy } }) =>

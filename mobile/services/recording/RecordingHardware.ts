@@ -11,6 +11,8 @@ export interface FixListener {
 }
 
 export interface LocationHardware {
+  /** Whether watching would need no prompt. */
+  isPermitted(): Promise<boolean>;
   /** Asks permission if need be, then reports new fixes. Resolves to the function that stops it. */
   watch(listener: FixListener): Promise<() => void>;
   /** The phone's own geocoder. Blank, or a rejection, where it cannot say. */

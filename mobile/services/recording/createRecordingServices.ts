@@ -4,9 +4,10 @@ import type { EvidenceServices } from '../evidence/createEvidenceServices';
 import { createDrafts, type Drafts } from './createDrafts';
 import { createDraftStarter, type DraftStarter } from './createDraftStarter';
 import { createHistory, type History } from './createHistory';
+import { followPosition } from './followPosition';
 import { issueNotice, type Terms } from './issueNotice';
 import { locate, type PlaceListener } from './locate';
-import type { RecordingHardware } from './RecordingHardware';
+import type { Fix, RecordingHardware } from './RecordingHardware';
 import { reviewDraft, type DraftReview } from './reviewDraft';
 
 export interface RecordingServices {
@@ -14,6 +15,8 @@ export interface RecordingServices {
   startDraft: DraftStarter;
   history: History;
   locate(listener: PlaceListener): () => void;
+  /** Reports each new fix until stopped. It never prompts, and is silent without permission. */
+  followPosition(onFix: (fix: Fix) => void): () => void;
   /** Null once the draft is issued or discarded. */
   review(draftId: string): Promise<DraftReview | null>;
   issue(draftId: string, shown: Terms): Promise<Notice>;
@@ -35,10 +38,14 @@ export async function createRecordingServices(
       copyPhotos: (fromId, toDraftId) => evidence.copyPhotos(fromId, toDraftId),
     }),
     locate: (listener) => locate(location, history, listener),
+    followPosition: (onFix) => followPosition(location, onFix),
     async review(draftId) {
       const draft = await drafts.get(draftId);
       return draft && reviewDraft(core.database, core.clock, draft);
     },
-    issue: (draftId, shown) => issueNotice(core, draftId, shown),
+    async issue(draftId, shown) {
+      const cameraDenied = (await evidence.permissions.check('camera')) === 'denied';
+      return issueNotice(core, draftId, shown, cameraDenied);
+    },
   };
 }

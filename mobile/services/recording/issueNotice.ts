@@ -15,6 +15,7 @@ export async function issueNotice(
   { database, viewer, clock }: Core,
   draftId: string,
   shown: Terms,
+  cameraDenied: boolean,
 ): Promise<Notice> {
   const user = viewer.enabledUser();
   return database.write(['drafts', 'notices', 'evidence', 'numbers', 'outbox'], async (sql) => {
@@ -30,6 +31,7 @@ export async function issueNotice(
     if (review.clock.state === 'wrong') throw new Refusal('clockWrong');
     if (review.photosSaving) throw new Refusal('photosSaving');
     if (!proposal || !offence || review.errors.length > 0) throw new Refusal('incomplete');
+    if (cameraDenied && draft.fields.category === 'vehicle') throw new Refusal('incomplete');
     if (JSON.stringify({ ...proposal, ...shown }) !== JSON.stringify(proposal)) {
       throw new Refusal('termsChanged');
     }

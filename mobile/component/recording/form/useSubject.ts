@@ -38,9 +38,9 @@ export function useSubject<C extends Category>(): SubjectEditor<SubjectForms[C]>
   return {
     subject: subject as SubjectForms[C],
     isMatched: (field) => field in prefilled,
-    type: (field, text) => write(typeInto(getValues(), field, text)),
+    type: (field, text) => write(typeInto<DraftFields['subject']>(getValues(), field, text)),
     apply(match) {
-      write(applyMatch(getValues(), match));
+      write(applyMatch<DraftFields['subject']>(getValues(), match));
       Keyboard.dismiss();
     },
   };
