@@ -10,7 +10,7 @@ import {
   type SubjectForms,
 } from '../subjects';
 import { cleanText } from '../text';
-import { dateOf, epochOf, type Stamp } from '../time';
+import { DAY_MS, dateOf, epochOf, type Stamp } from '../time';
 
 /** What a ranger fills in on Details. */
 export interface DraftFieldsOf<C extends Category> extends Position {
@@ -62,6 +62,12 @@ export function offenceErrors(
   return problemIf(offence.category !== fields.category, 'offenceCode', 'offenceWrongCategory');
 }
 
+/** Only a phone whose clock had reset would date an offence this far back. */
+const IMPLAUSIBLE_AGE_MS = 10 * 365 * DAY_MS;
+
+const ageOf = ({ occurredAt }: DraftFields, now: Stamp): number =>
+  epochOf(now) - epochOf(occurredAt);
+
 /** What must be put right on Details, in the form's order. `offence` is the draft's, as now listed. */
 export const detailErrors = (
   fields: DraftFields,
@@ -75,7 +81,8 @@ export const detailErrors = (
     'address',
     'addressRequired',
   ),
-  ...problemIf(epochOf(fields.occurredAt) > epochOf(now), 'occurredAt', 'occurredInFuture'),
+  ...problemIf(ageOf(fields, now) < 0, 'occurredAt', 'occurredInFuture'),
+  ...problemIf(ageOf(fields, now) > IMPLAUSIBLE_AGE_MS, 'occurredAt', 'occurredImplausible'),
 ];
 
 export const evidenceErrors = (category: Category, photoCount: number): Problem[] =>
@@ -86,4 +93,5 @@ export const detailWarnings = (fields: DraftFields, now: Stamp): Problem[] => [
   ...subjectProblems(fields, now, 'warnings'),
   // Coordinates are never printed, so the notice would name no place.
   ...problemIf(fields.latitude !== null && !cleanText(fields.address), 'address', 'noPlaceName'),
+  ...problemIf(ageOf(fields, now) > DAY_MS, 'occurredAt', 'occurredLongAgo'),
 ];

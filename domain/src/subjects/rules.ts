@@ -19,6 +19,8 @@ export type ProblemCode =
   | 'addressRequired'
   | 'noPlaceName'
   | 'occurredInFuture'
+  | 'occurredImplausible'
+  | 'occurredLongAgo'
   | 'photoRequired';
 
 /** Something amiss in a form. `field` is its react-hook-form path, and `code` is for `t()`. */
