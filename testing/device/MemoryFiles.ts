@@ -31,7 +31,8 @@ export class MemoryFiles implements FileStore {
   }
 
   async adopt(uri: string, path: string): Promise<void> {
-    const bytes = this.cache.get(uri);
+    const inline = /^data:.*;base64,(.*)/.exec(uri)?.[1];
+    const bytes = inline ? new Uint8Array(Buffer.from(inline, 'base64')) : this.cache.get(uri);
     if (!bytes) throw new Error(`No file at ${uri}`);
     this.cache.delete(uri);
     this.contents.set(path, bytes);

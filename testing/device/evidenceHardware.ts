@@ -19,6 +19,7 @@ export interface FakeEvidenceHardware extends EvidenceHardware {
   shoot(image?: Uint8Array): Promise<string>;
   /** The recording in progress. `interrupt` is a phone call. */
   take: { seconds: number; interrupt(): void } | null;
+  playing: { uri: string; finish(): void } | null;
 }
 
 const GREY = jpegOfScene(8, 6, plain(128));
@@ -46,6 +47,11 @@ export function fakeEvidenceHardware({
     allowed: { camera: 'granted', microphone: 'granted' },
     answer: 'granted',
     take: null,
+    playing: null,
+    async playAudio(uri, finish) {
+      fake.playing = { uri, finish };
+      return () => (fake.playing = null);
+    },
     shoot: async (image = followedBy(GREY, randomUUID())) => leaveInCache(image),
     darkroom: darkroom((uri) => disk.files.load(uri)),
     sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),

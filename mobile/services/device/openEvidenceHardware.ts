@@ -3,6 +3,7 @@ import type { EvidenceHardware } from '../evidence/EvidenceHardware';
 import { mediaPermissions } from './mediaPermissions';
 import { microphone } from './microphone';
 import { openDarkroom } from './openDarkroom';
+import { playAudio } from './playAudio';
 
 async function sha256(bytes: Uint8Array): Promise<string> {
   const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
@@ -13,5 +14,6 @@ export const openEvidenceHardware = async (): Promise<EvidenceHardware> => ({
   darkroom: openDarkroom(),
   microphone,
   permissions: mediaPermissions,
+  playAudio,
   sha256,
 });

@@ -26,6 +26,8 @@ export interface EvidenceHardware {
   darkroom: Darkroom;
   microphone: Microphone;
   permissions: MediaPermissions;
+  /** Gives the function that stops it, which must be called even after it has ended. */
+  playAudio(uri: string, onEnded: () => void): Promise<() => void>;
   /** In lower-case hex. */
   sha256(bytes: Uint8Array): Promise<string>;
 }

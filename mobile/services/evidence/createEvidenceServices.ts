@@ -32,6 +32,7 @@ export interface EvidenceService {
   /** Removes a draft's evidence, or a capture that never became evidence. */
   remove(noticeId: string, id: string): Promise<void>;
   open: OpenEvidence;
+  playAudio: EvidenceHardware['playAudio'];
   isStorageLow(): Promise<boolean>;
   /** Settles when nothing is being saved or cleared up. */
   idle(): Promise<void>;
@@ -81,6 +82,7 @@ export async function createEvidenceServices(
     },
 
     open: createEvidenceViewer(core, hardware, queue, download),
+    playAudio: hardware.playAudio,
     isStorageLow: () => isStorageLow(files),
     idle: queue.idle,
     recorder: createRecorder(core, hardware.microphone, queue),

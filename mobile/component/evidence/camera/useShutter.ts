@@ -1,0 +1,80 @@
+import type { ShotLabel } from '@field-notices/domain';
+import type { CameraView } from 'expo-camera';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/app/useAppNavigation';
+import { showToast } from '@/component/common/showToast';
+import { useServices } from '@/context/useServices';
+import { problemText } from '../problemText';
+import { useEvidenceOverview } from '../useEvidenceOverview';
+import { takePicture } from './takePicture';
+import { useShotPosition } from './useShotPosition';
+
+interface Shutter {
+  camera: RefObject<CameraView | null>;
+  busy: boolean;
+  problem: string | null;
+  fire(label: ShotLabel | null): void;
+}
+
+export function useShutter(noticeId: string, onTaken: () => void): Shutter {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { evidence } = useServices();
+  const { refetch } = useEvidenceOverview(noticeId);
+  const positionNow = useShotPosition();
+  const camera = useRef<CameraView>(null);
+  const inFlight = useRef<Promise<boolean> | null>(null);
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  // Closing the camera would lose a shot that it is still taking, so leaving waits for it.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data, preventDefault }) => {
+        if (!inFlight.current) return;
+        preventDefault();
+        void inFlight.current.then((taken) => taken && navigation.dispatch(data.action));
+      }),
+    [navigation],
+  );
+
+  async function take(label: ShotLabel | null): Promise<boolean> {
+    try {
+      const shoot = (): Promise<string> => takePicture(camera.current);
+      const id = await evidence.takePhoto(noticeId, { label, position: positionNow(), shoot });
+      if (label === 'service') void returnOnceSaved(id);
+      // The next label follows from this shot, so the shutter waits to hear of it.
+      await refetch();
+      onTaken();
+      return true;
+    } catch (error) {
+      setProblem(problemText(error, t('evidence.camera.failed')));
+      return false;
+    } finally {
+      inFlight.current = null;
+      setBusy(false);
+    }
+  }
+
+  /** One photo shows a notice in place. If it can't be saved, the camera stays to say so. */
+  async function returnOnceSaved(id: string): Promise<void> {
+    await evidence.idle();
+    const { data } = await refetch();
+    if (!data?.photos.some((photo) => photo.id === id) || !navigation.isFocused()) return;
+    showToast(t('evidence.camera.serviceSaved'));
+    navigation.goBack();
+  }
+
+  return {
+    camera,
+    busy,
+    problem,
+    fire(label) {
+      if (inFlight.current) return;
+      setBusy(true);
+      setProblem(null);
+      inFlight.current = take(label);
+    },
+  };
+}
