@@ -5,18 +5,26 @@ import { ApiError } from '../api/ApiError';
 import type { Queries } from '../database/Database';
 import { organisationSettings } from './tables';
 
-export async function readOrganisation({ orm }: Queries, orgId: string): Promise<Organisation> {
+export async function findOrganisation(
+  { orm }: Queries,
+  orgId: string,
+): Promise<Organisation | null> {
   const [row] = await orm
     .select()
     .from(organisationSettings)
     .where(eq(organisationSettings.orgId, orgId));
-  if (!row) {
+  return row ? { ...row.settings, id: orgId } : null;
+}
+
+export async function readOrganisation(queries: Queries, orgId: string): Promise<Organisation> {
+  const organisation = await findOrganisation(queries, orgId);
+  if (!organisation) {
     throw new ApiError(
       'notSetUp',
       "The council's details have not been loaded. Ask the office to import the organisation",
     );
   }
-  return { ...row.settings, id: orgId };
+  return organisation;
 }
 
 /** Replaces all of the organisation's settings. Those left out return to their defaults. */

@@ -2,10 +2,14 @@ import { REFERENCE_LISTS, referencePageSchema, referenceQuerySchema } from '@fie
 import type { FastifyReply } from 'fastify';
 import type { ApiRoutes } from '../api/ApiRoutes';
 import { envelopeOf } from '../api/envelope';
+import { uploadRoute } from './import/uploadRoute';
 import { readOrganisation } from './organisations';
 import { readChanges } from './readChanges';
 
-export const referenceRoutes: ApiRoutes = async (app, { database, orgId }) => {
+export const referenceRoutes: ApiRoutes = async (app, context) => {
+  const { database, orgId } = context;
+  await app.register(uploadRoute, context);
+
   app.get(
     '/reference',
     {
@@ -15,7 +19,7 @@ export const referenceRoutes: ApiRoutes = async (app, { database, orgId }) => {
         response: { 200: referencePageSchema },
       },
     },
-    async (request, reply: FastifyReply) => {
+    async (request, reply) => {
       const [organisation, { rows, ...changes }] = await Promise.all([
         readOrganisation(database, orgId),
         readChanges(database, orgId, request.query),
@@ -23,9 +27,8 @@ export const referenceRoutes: ApiRoutes = async (app, { database, orgId }) => {
       // The rows are JSON already, and parsing them only to write them again would double the work.
       const lists = REFERENCE_LISTS.map((list) => `"${list}":${rows[list]}`).join(',');
       const rest = JSON.stringify({ ...envelopeOf(request), organisation, ...changes });
-      return reply
+      return (reply as FastifyReply)
         .type('application/json; charset=utf-8')
-        .header('cache-control', 'no-store')
         .send(`{${lists},${rest.slice(1)}`);
     },
   );

@@ -1,0 +1,24 @@
+import { cleanText } from '@field-notices/domain';
+import { Unreadable } from './Unreadable';
+
+const ALREADY_TIDY = /^\w(?:[!-~]| (?=[!-~]))*$/;
+/** `="007"`, which stops a spreadsheet from dropping zeros, or quotes with padding outside them. */
+const QUOTED = /^=?"((?:[^"]|"")*)"$/;
+
+const DAMAGE: [RegExp, string][] = [
+  [/^#(N\/A|[A-Z/0]+[!?]|#+)$/, "is a spreadsheet's error, not a value"],
+  [/\ufffd|[ÂÃ][\u0080-\u00bf]|â€|á[º»]/, 'has garbled letters. Export the file again as UTF-8'],
+];
+
+/** A cell's text without padding or invisible characters. Line breaks inside it stay. */
+export function tidyCell(text: string): string | Unreadable {
+  if (text === '' || ALREADY_TIDY.test(text)) return text;
+  const damage = DAMAGE.find(([pattern]) => pattern.test(text.trim()));
+  if (damage) return new Unreadable(damage[1]);
+  const visible = cleanText(text.replace(/\r\n?/g, '\n').replace(/[\u200b\ufeff\u00ad]/g, ''));
+  return (QUOTED.exec(visible)?.[1]?.replaceAll('""', '"') ?? visible)
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .trim()
+    .normalize('NFC');
+}
