@@ -8,6 +8,9 @@ import { Button } from '@/component/common/Button';
 import { Header } from '@/component/common/Header';
 import { Screen } from '@/component/common/Screen';
 import { Txt } from '@/component/common/Txt';
+import { CameraNeeded } from '@/component/evidence/CameraNeeded';
+import { EvidenceGallery } from '@/component/evidence/EvidenceGallery';
+import { useEvidenceReadiness } from '@/component/evidence/useEvidenceReadiness';
 import { LoadingStep } from './parts/LoadingStep';
 import { ReviewDoubts } from './review/ReviewDoubts';
 import { ReviewPart } from './review/ReviewPart';
@@ -16,7 +19,9 @@ import { useReview } from './review/useReview';
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();
-  const { review, staleData, issuing, failure, issue, edit } = useReview(route.params.draftId);
+  const { draftId } = route.params;
+  const { review, staleData, issuing, failure, issue, edit } = useReview(draftId);
+  const readiness = useEvidenceReadiness(draftId);
   if (!review && !failure) return <LoadingStep />;
   const proposal = review?.proposal;
 
@@ -40,7 +45,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
           )}
           <Button
             label={t('recording.review.issue')}
-            busy={issuing || review?.photosSaving}
+            busy={issuing || Boolean(readiness?.saving)}
             onPress={issue}
           />
         </>
@@ -48,10 +53,16 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
     >
       {review && (
         <View className="gap-2">
+          {readiness?.cameraDenied && review.draft.fields.category === 'vehicle' && (
+            <CameraNeeded />
+          )}
           <ReviewDoubts review={review} staleData={staleData} onEdit={edit} />
           {reviewParts(review).map((lines, at) => (
             <ReviewPart key={at} lines={lines} onEdit={edit} />
           ))}
+          {(review.evidence.length > 0 || review.photosSaving) && (
+            <EvidenceGallery noticeId={draftId} />
+          )}
           <Txt variant="small" className="text-center">
             {t('recording.review.locks')}
           </Txt>

@@ -85,13 +85,12 @@ function subjectLines({ category, subject }: Matter, { occurredAt }: DraftFields
   ];
 }
 
-function evidenceText({ evidence, photosSaving }: DraftReview): string {
+function evidenceText({ evidence }: DraftReview): string {
   const clips = evidence.filter(({ kind }) => kind === 'audio').length;
   return joinPresent(
     [
       t('recording.review.photos', { count: evidence.length - clips }),
       clips ? t('recording.review.clips', { count: clips }) : '',
-      photosSaving ? t('recording.review.savingPhotos') : '',
     ],
     ' · ',
   );
