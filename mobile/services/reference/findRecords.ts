@@ -14,27 +14,33 @@ export const MOST_MATCHES = 20;
 const MOST_WORDS = 8;
 const MOST_NAMESAKES = 2000;
 
-/** Index entries that begin with `prefix` and hold each of `holding`. */
+/** Index entries that begin with `prefix` and fit each of the GLOB `patterns`. */
 interface Probe {
   prefix: string;
-  holding: string[];
+  patterns: string[];
 }
 
+const inOrder = (mark: string, search: string[]): Probe[] =>
+  search.map((_, start) => ({ prefix: mark + rotation(search, start), patterns: [] }));
+
+// Search words hold only letters and digits, so none is a GLOB wildcard.
 function probesFor<List extends IndexedList>(field: LookupField<List>, search: string[]): Probe[] {
-  const inOrder = search.map((_, start) => ({
-    prefix: field.mark + rotation(search, start),
-    holding: [],
-  }));
-  if (search.length < 2) return inOrder;
-  // The longest word narrows the scan most.
-  const lead = field
-    .starts(search)
-    .map((start) => search[start] ?? '')
-    .reduce((longest, word) => (word.length >= longest.length ? word : longest));
-  return [
-    ...inOrder,
-    { prefix: field.mark + lead, holding: search.filter((word) => word !== lead) },
-  ];
+  const starts = field.starts(search).map((start) => search[start] ?? '');
+  const [first = ''] = starts;
+  const probes = inOrder(field.mark, search);
+  if (search.length === 1) {
+    // Without this, the Liams would crowd out Li.
+    const wholeWord = { prefix: field.mark + first, patterns: [`*/${first.length}`] };
+    return field.isName && first.length > 1 ? [...probes, wholeWord] : probes;
+  }
+  // The longest word narrows the scan most. If it is part of a word typed apart, the first may not be.
+  const longest = starts.reduce((best, word) => (word.length > best.length ? word : best));
+  const leads = new Set(search.length > 2 && first.length > 2 ? [longest, first] : [longest]);
+  const holdingTheRest = (lead: string): Probe => ({
+    prefix: field.mark + lead,
+    patterns: search.filter((word) => word !== lead).map((word) => `*${word}* *`),
+  });
+  return [...probes, ...[...leads].map(holdingTheRest)];
 }
 
 function candidates<List extends IndexedList>(
@@ -44,15 +50,14 @@ function candidates<List extends IndexedList>(
   limit: number,
 ): Promise<Keyed<List>[]> {
   const scans = probes.map(
-    ({ holding }) => `SELECT * FROM (
+    ({ patterns }) => `SELECT * FROM (
       SELECT CAST(substr(entry, instr(entry, ' ') + 1) AS INTEGER) FROM lookup_index
-      WHERE entry >= ? AND entry < ? ${' AND entry GLOB ?'.repeat(holding.length)} LIMIT ${limit})`,
+      WHERE entry >= ? AND entry < ? ${' AND +entry GLOB ?'.repeat(patterns.length)} LIMIT ${limit})`,
   );
-  // Search words hold only letters and digits, so none is a GLOB wildcard.
-  const params = probes.flatMap(({ prefix, holding }) => [
+  const params = probes.flatMap(({ prefix, patterns }) => [
     prefix,
     `${prefix}\u{10ffff}`,
-    ...holding.map((word) => `*${word}* *`),
+    ...patterns,
   ]);
   return selectRecords(sql, list, `WHERE key IN (${scans.join(' UNION ALL ')})`, ...params);
 }
@@ -69,12 +74,10 @@ async function narrowNamesakes<List extends IndexedList>(
   list: List,
   fields: { field: LookupField<List>; search: string[] }[],
 ): Promise<Keyed<List>[]> {
-  const named = fields.filter(({ search }) => search.length > 2);
+  const named = fields.filter(({ field, search }) => field.isName && search.length > 2);
   const [first] = named;
   if (!first) return [];
-  const probes = named.flatMap(({ field, search }) =>
-    probesFor(field, search.slice(0, 2)).slice(0, 2),
-  );
+  const probes = named.flatMap(({ field, search }) => inOrder(field.mark, search.slice(0, 2)));
   const namesakes = await candidates(sql, list, probes, MOST_NAMESAKES);
   return namesakes
     .filter((record) => beginWords(first.search, detailWords(record)))

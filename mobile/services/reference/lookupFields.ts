@@ -23,6 +23,7 @@ export interface LookupField<List extends IndexedList> {
   starts(words: string[]): number[];
   /** A shorter search would match by chance. */
   shortestSearch: number;
+  isName?: boolean;
 }
 
 const identifier = (normalise: (text: string) => string, shortestSearch = 1) => ({
@@ -35,6 +36,7 @@ const name = {
   words: searchWords,
   starts: (words: string[]): number[] => words.map((_, position) => position),
   shortestSearch: 1,
+  isName: true,
 };
 
 const BEFORE_THE_STREET = /\d|^(unit|flat|lot|shop|level|suite|apt|apartment|villa|the|[a-z])$/;
@@ -49,6 +51,7 @@ const address = {
   shortestSearch: 2,
 };
 
+const afterLetters = (tag: string): string => /^[a-z]+\W*(\d.*)/i.exec(tag)?.[1] ?? '';
 const backwards = (text: string): string => [...compactText(text)].reverse().join('');
 
 /** Each list's fields, the most telling first. */
@@ -57,6 +60,7 @@ export const LOOKUP_FIELDS: { [List in IndexedList]: LookupField<List>[] } = {
   persons: [{ mark: 'P', text: ({ fullName }) => fullName, ...name }],
   animals: [
     { mark: 'T', text: ({ tag }) => tag, ...identifier(compactText) },
+    { mark: 'N', text: ({ tag }) => afterLetters(tag), ...identifier(compactText, 3) },
     { mark: 'C', text: ({ microchip }) => microchip, ...identifier(compactText, 4) },
     { mark: 'L', text: ({ microchip }) => microchip, ...identifier(backwards, 4) },
     { mark: 'O', text: ({ ownerName }) => ownerName, ...name },
@@ -67,7 +71,10 @@ export const LOOKUP_FIELDS: { [List in IndexedList]: LookupField<List>[] } = {
 export const rotation = (words: string[], start: number): string =>
   words.slice(start).join('') + words.slice(0, start).join('');
 
-/** Each is `<mark><rotation> <key>`. The space sorts a whole match before any longer one. */
+/**
+ * Each is `<mark><rotation> <key>`, and a field of several words adds `/<length of the first>`.
+ * The space sorts a whole match before any longer one.
+ */
 export function indexEntries<List extends IndexedList>(
   list: List,
   records: (ReferenceRecord<List> & { key: number })[],
@@ -78,7 +85,8 @@ export function indexEntries<List extends IndexedList>(
       const words = field.words(field.text(record));
       if (words.length === 0) continue;
       for (const start of field.starts(words)) {
-        entries.push(`${field.mark}${rotation(words, start)} ${record.key}`);
+        const firstWord = words.length > 1 ? `/${words[start]?.length}` : '';
+        entries.push(`${field.mark}${rotation(words, start)} ${record.key}${firstWord}`);
       }
     }
   }

@@ -13,6 +13,15 @@ export function beginWords(search: string[], words: string[]): boolean {
     });
 }
 
+/** A search as typed, and with each run of its words joined: `van der hoek` may be one word. */
+const spacings = (search: string[]): string[][] =>
+  search.flatMap((_, from) =>
+    search.slice(from).map((_, more) => {
+      const to = from + more + 1;
+      return [...search.slice(0, from), search.slice(from, to).join(''), ...search.slice(to)];
+    }),
+  );
+
 /** How well a search fits a field: the whole of it, whole words of it, its beginning, or any part. */
 export function matchScore(search: string[], words: string[]): number {
   const typed = search.join('');
@@ -21,5 +30,5 @@ export function matchScore(search: string[], words: string[]): number {
   if (rotations.includes(typed) || (wholeWords && search.length === words.length)) return 4;
   if (wholeWords) return 3;
   if (rotations.some((text) => text.startsWith(typed))) return 2;
-  return beginWords(search, words) ? 1 : NO_MATCH;
+  return spacings(search).some((spaced) => beginWords(spaced, words)) ? 1 : NO_MATCH;
 }
