@@ -1,4 +1,5 @@
-import type { Position, ShotLabel } from '@field-notices/domain';
+import { positionShape, type Position, type ShotLabel } from '@field-notices/domain';
+import { z } from 'zod';
 import type { Core } from '../createCore';
 import { Refusal } from '../Refusal';
 import type { SyncServices } from '../sync/createSyncServices';
@@ -12,6 +13,8 @@ import { createRecorder, type Recorder } from './createRecorder';
 import type { EvidenceHardware, MediaPermissions } from './EvidenceHardware';
 import { evidenceOverview, findHolder, type EvidenceOverview } from './evidenceOverview';
 import { isStorageLow } from './storage';
+
+const positionSchema = z.object(positionShape);
 
 export interface Shot {
   label: ShotLabel | null;
@@ -59,7 +62,9 @@ export async function createEvidenceServices(
 
     async takePhoto(noticeId, { label, position, shoot }) {
       const capture = await beginCapture(core, queue, noticeId, 'photo');
-      await queue.stage({ ...capture, ...position, label, mediaType: 'image/jpeg' }, await shoot());
+      // A wild GPS reading must not cost the ranger the photo.
+      const place = positionSchema.safeParse(position).data;
+      await queue.stage({ ...capture, ...place, label, mediaType: 'image/jpeg' }, await shoot());
       return capture.id;
     },
 
