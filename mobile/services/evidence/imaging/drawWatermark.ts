@@ -24,8 +24,8 @@ export function drawWatermark(
   withSkia((own) => {
     const wanted = Math.max(SMALLEST_TYPE, Math.max(picture.width, picture.height) * TYPE_SCALE);
     const font = own(skia.Font(typeface, wanted));
+    // So that widths scale with the size. Leave `setSubpixel` alone: it throws on phones.
     font.setLinearMetrics(true);
-    font.setSubpixel(true);
     const ems = widthOf(font, text) / wanted + 2 * SIDE_PADDING;
     // A long officer number shrinks the line instead of running off the photo.
     const size = Math.min(wanted, picture.width / ems);
