@@ -53,6 +53,18 @@ function fixedValue(field: Field, { choices }: Wanted): Value | undefined {
   throw new ApiError('invalid', `--set ${optionOf(field)}: "${text}" ${value.cause}.`);
 }
 
+/** A value past the last heading, which means that the row's cells have shifted. */
+export function strayCell({ number, cells }: Row, width: number): RowProblem | undefined {
+  const place = cells.findIndex((cell, at) => at >= width && !isBlank(cell));
+  if (place < 0) return undefined;
+  return {
+    row: number,
+    column: String(place + 1),
+    value: textOf(cells[place]).trim().slice(0, 80),
+    cause: 'is beyond the last heading. A value with a separator in it needs quotation marks',
+  };
+}
+
 /** Turns rows into records that pass the domain's schema, or says why not. */
 export function createRowReader(
   layout: Layout,
@@ -67,7 +79,8 @@ export function createRowReader(
   const identifying = sources.filter(({ field }) => wanted.anyOf?.includes(field.name));
   const width = layout.headings.length;
 
-  return ({ number, cells }) => {
+  return (row) => {
+    const { number, cells } = row;
     const record: Record<string, Value> = {};
     const problems: RowProblem[] = [];
     const note = (source: { column: string; places?: number[] }, cause: string): void => {
@@ -88,11 +101,12 @@ export function createRowReader(
       else if (value !== undefined) record[field.name] = value;
     }
 
-    const stray = cells.findIndex((cell, place) => place >= width && !isBlank(cell));
-    if (stray >= 0) {
+    const stray = strayCell(row, width);
+    if (stray) problems.push(stray);
+    if (layout.table.isText && cells.length === 1 && width > 2) {
       note(
-        { column: String(stray + 1), places: [stray] },
-        'is beyond the last heading. A value with a separator in it needs quotation marks',
+        { column: layout.headings[0] ?? '', places: [0] },
+        'is alone on its line, with no separators',
       );
     }
     if (problems.length > 0) return { record, problems };

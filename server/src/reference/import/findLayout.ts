@@ -65,7 +65,7 @@ export async function findLayout(tables: Table[], wanted: Wanted): Promise<Layou
 
   const headings = best.headings.filter(Boolean).map((heading) => heading.slice(0, 200));
   const seen = `The headings in row ${best.headerRow} are ${quoteAll(headings)}.`;
-  const unsplit = headings.length === 1 && /[,;|\t]/.test(seen.slice(1));
+  const unsplit = headings.length === 1 && best.table.isText;
   const hint = unsplit ? ['If that is several headings, give the --separator.'] : [];
   throw new ApiError('invalid', [...faultsOf(best, wanted), seen, ...hint].join('\n'));
 }

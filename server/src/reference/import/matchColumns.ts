@@ -1,4 +1,5 @@
 import { compactText } from '@field-notices/domain';
+import { stripVTControlCharacters } from 'node:util';
 import { optionOf, type Field } from './Field';
 import type { Choices } from './parseChoices';
 
@@ -11,7 +12,7 @@ export interface Match {
 
 /** Finds each field's columns: where `--map` says, or else under its usual headings. */
 export function matchColumns(fields: Field[], choices: Choices, headings: string[]): Match {
-  const keys = headings.map(compactText);
+  const keys = headings.map((heading) => compactText(stripVTControlCharacters(heading)));
   const match: Match = { columns: new Map(), faults: new Map() };
   const placesWhere = (test: (key: string, place: number) => boolean): number[] =>
     keys.flatMap((key, place) => (test(key, place) ? [place] : []));

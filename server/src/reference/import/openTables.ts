@@ -34,7 +34,7 @@ export async function openTables(path: string, options: ImportOptions): Promise<
   if (encoding) {
     const batches: Table['batches'] = () =>
       readCsv(path, encoding.replace('-sig', ''), options.separator);
-    return [{ name: '', batches }];
+    return [{ name: '', isText: true, batches }];
   }
   if (/spreadsheetml|zip/.test(mimeType ?? '')) {
     return readWorkbook(await readFile(path), options.sheet);

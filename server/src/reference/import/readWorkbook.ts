@@ -57,5 +57,9 @@ export function readWorkbook(bytes: Buffer, wanted?: string): Table[] {
   if (names.length === 0) {
     throw new ApiError('invalid', `Choose one of these with --sheet: ${SheetNames.join(', ')}.`);
   }
-  return names.map((name) => ({ name, batches: () => batchesOf(Sheets[name], date1904) }));
+  return names.map((name) => ({
+    name,
+    isText: false,
+    batches: () => batchesOf(Sheets[name], date1904),
+  }));
 }

@@ -20,8 +20,16 @@ export function readIdentifier(text: string): string | Unreadable {
   );
 }
 
-export function readPlate(text: string): string | Unreadable {
+/** Dropping any mark but a separator would turn `AB?123` into another car's plate. */
+function readSeparated(text: string): string | Unreadable {
   const identifier = readIdentifier(text);
+  return typeof identifier === 'string' && /[^\p{L}\p{N}\p{Pd} .·•*_]/u.test(identifier)
+    ? new Unreadable('has marks that are not letters, digits or separators')
+    : identifier;
+}
+
+export function readPlate(text: string): string | Unreadable {
+  const identifier = readSeparated(text);
   if (identifier instanceof Unreadable) return identifier;
   const plate = normalisePlate(identifier);
   return vehicleSubjectSchema.shape.rego.safeParse(plate).success
@@ -30,7 +38,7 @@ export function readPlate(text: string): string | Unreadable {
 }
 
 export function readMicrochip(text: string): string | Unreadable {
-  const identifier = readIdentifier(text);
+  const identifier = readSeparated(text);
   if (identifier instanceof Unreadable) return identifier;
   const chip = normaliseMicrochip(identifier);
   // What 9.56001E+14 becomes when it is opened and saved once more.

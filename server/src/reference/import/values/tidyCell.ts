@@ -1,4 +1,5 @@
 import { cleanText } from '@field-notices/domain';
+import { stripVTControlCharacters } from 'node:util';
 import { Unreadable } from './Unreadable';
 
 const ALREADY_TIDY = /^\w(?:[!-~]| (?=[!-~]))*$/;
@@ -6,6 +7,7 @@ const ALREADY_TIDY = /^\w(?:[!-~]| (?=[!-~]))*$/;
 const QUOTED = /^=?"((?:[^"]|"")*)"$/;
 
 const DAMAGE: [RegExp, string][] = [
+  [/^"[^"]*$/, 'is split at a separator. Put no space before its opening quotation mark'],
   [/^#(N\/A|[A-Z/0]+[!?]|#+)$/, "is a spreadsheet's error, not a value"],
   [/\ufffd|[ÂÃ][\u0080-\u00bf]|â€|á[º»]/, 'has garbled letters. Export the file again as UTF-8'],
 ];
@@ -15,7 +17,7 @@ export function tidyCell(text: string): string | Unreadable {
   if (text === '' || ALREADY_TIDY.test(text)) return text;
   const damage = DAMAGE.find(([pattern]) => pattern.test(text.trim()));
   if (damage) return new Unreadable(damage[1]);
-  const visible = cleanText(text.replace(/\r\n?/g, '\n').replace(/[\u200b\ufeff\u00ad]/g, ''));
+  const visible = cleanText(stripVTControlCharacters(text).replace(/[\u200b\ufeff\u00ad]/g, ''));
   return (QUOTED.exec(visible)?.[1]?.replaceAll('""', '"') ?? visible)
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n ?/g, '\n')
