@@ -9,6 +9,7 @@ import { colours } from '@/component/common/colours';
 import { Header } from '@/component/common/Header';
 import { Icon } from '@/component/common/Icon';
 import { Screen } from '@/component/common/Screen';
+import { Tappable } from '@/component/common/Tappable';
 import { Txt } from '@/component/common/Txt';
 import { LoadingStep } from './parts/LoadingStep';
 import { useCategory } from './useCategory';
@@ -34,11 +35,34 @@ export function CategoryScreen(): ReactElement {
       header={<Header title={t('recording.category.title')} />}
       footer={<Button label={t('common.next')} onPress={() => start(category)} />}
     >
-      <View className="grow items-center justify-center gap-3 px-4">
-        <View className="rounded-full bg-plum-soft p-7">
-          <Icon name={CATEGORY_ICONS[category]} size={64} tone="plum" />
+      <View className="grow items-center justify-center gap-6">
+        <View
+          role="radiogroup"
+          aria-label={t('recording.category.choices')}
+          className="flex-row flex-wrap justify-center gap-2"
+        >
+          {CATEGORIES.map((each) => (
+            <Tappable
+              key={each}
+              role="radio"
+              aria-checked={each === category}
+              onPress={() => choose(each)}
+              className="items-center gap-2"
+            >
+              <View className={`rounded-full p-6 ${each === category ? 'bg-plum' : 'bg-field'}`}>
+                <Icon
+                  name={CATEGORY_ICONS[each]}
+                  size={40}
+                  tone={each === category ? 'page' : 'label'}
+                />
+              </View>
+              <Txt variant={each === category ? 'strong' : 'body'}>
+                {t(`common.category.${each}`)}
+              </Txt>
+            </Tappable>
+          ))}
         </View>
-        <Txt tone="label" className="text-center">
+        <Txt tone="label" className="min-h-20 px-4 text-center">
           {t(`recording.category.about.${category}`)}
         </Txt>
       </View>

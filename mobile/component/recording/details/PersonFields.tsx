@@ -19,13 +19,6 @@ export function PersonFields(): ReactElement {
   const individual = subject.kind === 'individual';
   return (
     <>
-      <ChoiceGroup
-        hideLabel
-        label={t('recording.fields.kind')}
-        options={KINDS.map((value) => ({ value, label: t(`recording.person.${value}`) }))}
-        value={subject.kind}
-        onChange={(kind) => setValue('subject.kind', kind)}
-      />
       <View className="gap-2">
         <DraftField
           searches
@@ -37,6 +30,13 @@ export function PersonFields(): ReactElement {
         <PersonMatches
           search={isMatched('fullName') ? '' : subject.fullName}
           onChoose={(person) => apply(personMatch(person))}
+        />
+        <ChoiceGroup
+          hideLabel
+          label={t('recording.fields.kind')}
+          options={KINDS.map((value) => ({ value, label: t(`recording.person.${value}`) }))}
+          value={subject.kind}
+          onChange={(kind) => setValue('subject.kind', kind)}
         />
       </View>
       {individual && <BirthDateField />}

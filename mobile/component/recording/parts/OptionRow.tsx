@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from '@/component/common/Icon';
 import { Tappable } from '@/component/common/Tappable';
 import { Txt } from '@/component/common/Txt';
 
@@ -30,7 +31,7 @@ export function OptionRow({ title, lines = [], note, right, onPress }: Props): R
         ))}
         {note}
       </View>
-      {right}
+      {right ?? <Icon name="chevron-right" tone="plum" />}
     </Tappable>
   );
 }

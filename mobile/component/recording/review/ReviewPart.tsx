@@ -22,7 +22,7 @@ export function ReviewPart({ lines, onEdit }: Props): ReactElement {
           key={label}
           aria-label={t('recording.review.editLabel', { label, value })}
           onPress={() => onEdit(field)}
-          className={`shrink grow justify-center px-2 py-1 ${value.length > HALF_ROW_CHARACTERS ? 'basis-full' : 'min-w-[50%]'}`}
+          className={`shrink grow px-2 py-1 ${value.length > HALF_ROW_CHARACTERS ? 'basis-full' : 'min-w-[50%]'}`}
         >
           <Txt variant="small">{label}</Txt>
           <Txt variant={field === 'subject.rego' ? 'figure' : 'body'}>{value}</Txt>
