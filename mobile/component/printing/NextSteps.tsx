@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '@/app/useAppNavigation';
 import type { PrintView } from '@/services/printing/createPrinting';
 import { Button } from '../common/Button';
+import { FollowOnActions } from '../recording/FollowOnActions';
 
 /** What a ranger does next on the street, each one tap away. */
 export function NextSteps({ view }: { view: PrintView }): ReactElement {
@@ -20,6 +21,7 @@ export function NextSteps({ view }: { view: PrintView }): ReactElement {
           onPress={() => navigation.navigate('Camera', { noticeId, label: 'service' })}
         />
       )}
+      <FollowOnActions noticeId={noticeId} />
     </View>
   );
 }
