@@ -11,6 +11,9 @@ const ZOOMS = [0, 0.2, 0.35, 0.5];
 // The whole sensor on iOS. On Android about 12 megapixels, where the default may be 50.
 const PICTURE_SIZE = Platform.select({ ios: 'Photo', android: '4032x3024' });
 
+// A browser's preview is otherwise cropped, and mirrored on a laptop, though its photo is neither.
+const AS_SAVED = Platform.OS === 'web' ? '[&_video]:!transform-none [&_video]:!object-contain' : '';
+
 interface Props {
   camera: Ref<CameraView>;
   landscape: boolean;
@@ -41,7 +44,7 @@ export function Viewfinder({
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       <View
-        className="absolute overflow-hidden rounded-2xl"
+        className={`absolute overflow-hidden rounded-2xl ${AS_SAVED}`}
         style={{ width, height: width / aspect }}
       >
         <CameraView
