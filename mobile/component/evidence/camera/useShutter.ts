@@ -21,12 +21,16 @@ export function useShutter(noticeId: string, onTaken: () => void): Shutter {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { evidence } = useServices();
-  const { refetch } = useEvidenceOverview(noticeId);
+  const overview = useEvidenceOverview(noticeId).data;
   const positionNow = useShotPosition();
   const camera = useRef<CameraView>(null);
   const inFlight = useRef<Promise<boolean> | null>(null);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
+  // The next label follows from the last shot, so the shutter waits until the screen shows it.
+  const [unseenId, setUnseenId] = useState<string | null>(null);
+  const shown = [...(overview?.photos ?? []), ...(overview?.unsaved ?? [])];
+  if (shown.some(({ id }) => id === unseenId)) setUnseenId(null);
 
   // Closing the camera would lose a shot that it is still taking, so leaving waits for it.
   useEffect(
@@ -44,8 +48,7 @@ export function useShutter(noticeId: string, onTaken: () => void): Shutter {
       const shoot = (): Promise<string> => takePicture(camera.current);
       const id = await evidence.takePhoto(noticeId, { label, position: positionNow(), shoot });
       if (label === 'service') void returnOnceSaved(id);
-      // The next label follows from this shot, so the shutter waits to hear of it.
-      await refetch();
+      setUnseenId(id);
       onTaken();
       return true;
     } catch (error) {
@@ -60,15 +63,15 @@ export function useShutter(noticeId: string, onTaken: () => void): Shutter {
   /** One photo shows a notice in place. If it can't be saved, the camera stays to say so. */
   async function returnOnceSaved(id: string): Promise<void> {
     await evidence.idle();
-    const { data } = await refetch();
-    if (!data?.photos.some((photo) => photo.id === id) || !navigation.isFocused()) return;
+    const after = await evidence.overview(noticeId);
+    if (!after?.photos.some((photo) => photo.id === id) || !navigation.isFocused()) return;
     showToast(t('evidence.camera.serviceSaved'));
     navigation.goBack();
   }
 
   return {
     camera,
-    busy,
+    busy: busy || unseenId !== null,
     problem,
     fire(label) {
       if (inFlight.current) return;
