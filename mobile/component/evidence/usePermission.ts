@@ -18,7 +18,7 @@ export function usePermission(sensor: Sensor): PermissionState {
     ['evidence'],
     ['permission', sensor],
     () => permissions.check(sensor),
-    { refetchInterval: ({ state }) => state.data === 'denied' && RECHECK_MS },
+    { staleTime: 0, refetchInterval: ({ state }) => state.data === 'denied' && RECHECK_MS },
   );
   const ask = useCallback(() => permissions.ask(sensor), [permissions, sensor]);
   return { permission: data, ask };

@@ -5,5 +5,6 @@ const RECHECK_MS = 2000;
 
 export const useStorageLow = (): boolean =>
   useLocalQuery(['evidence'], ['storageLow'], ({ evidence }) => evidence.isStorageLow(), {
+    staleTime: 0,
     refetchInterval: ({ state }) => state.data === true && RECHECK_MS,
   }).data ?? false;
