@@ -6,6 +6,7 @@ CREATE TABLE "deliveries" (
 	"queued_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"refusals" integer DEFAULT 0 NOT NULL,
 	"retry_at" timestamp with time zone,
+	"holds_notice" boolean DEFAULT false NOT NULL,
 	"last_error" text
 );
 --> statement-breakpoint

@@ -1,10 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import pMap from 'p-map';
-import { evidencePath } from '../evidence/evidenceFiles';
 import { Refusal, type BackOffice } from './connectBackOffice';
 import type { BackOfficeMessage } from './messages';
-
-const FILES_AT_ONCE = 4;
+import { FILES_AT_ONCE, readEvidence } from './readEvidence';
 
 type Refused = [messageId: string, reason: string][];
 
@@ -39,11 +36,10 @@ export async function deliverBatch(
   async function put(message: BackOfficeMessage): Promise<Refused> {
     if (message.type !== 'evidence') return [];
     const { evidence } = message;
+    const file = await readEvidence(evidenceDir, evidence);
+    if ('fault' in file) return [[message.id, file.fault]];
     try {
-      const bytes = await readFile(evidencePath(evidenceDir, evidence)).catch(({ code }) => {
-        throw new Refusal(`Its file cannot be read from the evidence folder (${code})`);
-      });
-      await backOffice.putFile(evidence.sha256, evidence.mediaType, bytes);
+      await backOffice.putFile(evidence.sha256, evidence.mediaType, file.bytes);
       return [];
     } catch (error) {
       return refusedBy(error, message);

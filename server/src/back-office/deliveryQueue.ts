@@ -48,8 +48,9 @@ export function deliveryQueue(database: Queries, orgId: string): DeliveryQueue {
       database.query<Delivery>(
         `with due as (
            select sequence, notice_id from deliveries
-           where org_id = $1
-             and notice_id not in (select notice_id from deliveries where retry_at > now())
+           where org_id = $1 and (retry_at is null or retry_at <= now())
+             and notice_id not in (
+               select notice_id from deliveries where retry_at > now() and holds_notice)
            order by sequence limit $2)
          select sequence, message, (select count(*) from due) as due from deliveries
          where sequence = any (array(select min(sequence) from due group by notice_id))
@@ -65,10 +66,10 @@ export function deliveryQueue(database: Queries, orgId: string): DeliveryQueue {
         const reason = refusals.get(message.id);
         if (reason === undefined) continue;
         await database.query(
-          `update deliveries set refusals = refusals + 1, last_error = $2,
+          `update deliveries set refusals = refusals + 1, last_error = $2, holds_notice = $3,
              retry_at = now() + make_interval(secs => least(30 * 2 ^ least(refusals, 6), 1800))
            where sequence = $1`,
-          [sequence, cleanText(reason.slice(0, TEXT_LIMITS.address))],
+          [sequence, cleanText(reason.slice(0, TEXT_LIMITS.address)), message.type !== 'evidence'],
         );
       }
     },

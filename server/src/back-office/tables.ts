@@ -1,5 +1,15 @@
 import { isNotNull } from 'drizzle-orm';
-import { bigint, index, integer, json, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  json,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { BackOfficeMessage } from './messages';
 
 /** Messages that the back office has yet to accept. Each is queued in the commit that it reports. */
@@ -12,8 +22,9 @@ export const deliveries = pgTable(
     message: json('message').$type<BackOfficeMessage>().notNull(),
     queuedAt: timestamp('queued_at', { withTimezone: true }).notNull().defaultNow(),
     refusals: integer('refusals').notNull().default(0),
-    /** Set by a refusal. Until then, nothing more about this notice is sent. */
     retryAt: timestamp('retry_at', { withTimezone: true }),
+    /** Whether later messages wait for the retry. A lost photo must not hold up a withdrawal. */
+    holdsNotice: boolean('holds_notice').notNull().default(false),
     lastError: text('last_error'),
   },
   (table) => [index('deliveries_held').on(table.noticeId).where(isNotNull(table.retryAt))],
