@@ -57,8 +57,8 @@ async function stage<List extends ReferenceList>(
   await tx.query(
     'create temporary table incoming (identity text collate "C", record text collate "C") on commit drop',
   );
-  for await (const { records, spared = [] } of batches) {
-    await tx.query(
+  const store = ({ records, spared = [] }: ListBatch<List>): Promise<unknown> =>
+    tx.query(
       `insert into incoming
        select * from rows from (json_array_elements_text($1::text::json), string_to_table($2, e'\\n'))`,
       [
@@ -66,7 +66,15 @@ async function stage<List extends ReferenceList>(
         records.map((record) => JSON.stringify(record)).join('\n'),
       ],
     );
+  // One batch is stored while the next is read.
+  let storing: Promise<unknown> = Promise.resolve();
+  for await (const batch of batches) {
+    await storing;
+    storing = store(batch);
+    // A failure is thrown by the next `await storing`, and must not count as unhandled until then.
+    storing.catch(() => undefined);
   }
+  await storing;
 }
 
 /** Fills `changes`: a row with no position is new, and one with no record is to be retired. */

@@ -53,16 +53,21 @@ function fixedValue(field: Field, { choices }: Wanted): Value | undefined {
   throw new ApiError('invalid', `--set ${optionOf(field)}: "${text}" ${value.cause}.`);
 }
 
+function problemAt(
+  { number, cells }: Row,
+  { column, places = [] }: { column: string; places?: number[] },
+  cause: string,
+): RowProblem {
+  const value = places.map((place) => textOf(cells[place]).trim()).join(' ');
+  return { row: number, column, value: value.slice(0, 80), cause };
+}
+
 /** A value past the last heading, which means that the row's cells have shifted. */
-export function strayCell({ number, cells }: Row, width: number): RowProblem | undefined {
-  const place = cells.findIndex((cell, at) => at >= width && !isBlank(cell));
+export function strayCell(row: Row, width: number): RowProblem | undefined {
+  const place = row.cells.findIndex((cell, at) => at >= width && !isBlank(cell));
   if (place < 0) return undefined;
-  return {
-    row: number,
-    column: String(place + 1),
-    value: textOf(cells[place]).trim().slice(0, 80),
-    cause: 'is beyond the last heading. A value with a separator in it needs quotation marks',
-  };
+  const cause = 'is beyond the last heading. A value with a separator in it needs quotation marks';
+  return problemAt(row, { column: String(place + 1), places: [place] }, cause);
 }
 
 /** Turns rows into records that pass the domain's schema, or says why not. */
@@ -80,13 +85,9 @@ export function createRowReader(
   const width = layout.headings.length;
 
   return (row) => {
-    const { number, cells } = row;
+    const { cells } = row;
     const record: Record<string, Value> = {};
     const problems: RowProblem[] = [];
-    const note = (source: { column: string; places?: number[] }, cause: string): void => {
-      const value = (source.places ?? []).map((place) => textOf(cells[place]).trim()).join(' ');
-      problems.push({ row: number, column: source.column, value: value.slice(0, 80), cause });
-    };
 
     for (const source of sources) {
       const { field, places, column, fixed } = source;
@@ -97,27 +98,27 @@ export function createRowReader(
             column,
           )
         : fixed;
-      if (value instanceof Unreadable) note(source, value.cause);
+      if (value instanceof Unreadable) problems.push(problemAt(row, source, value.cause));
       else if (value !== undefined) record[field.name] = value;
     }
 
     const stray = strayCell(row, width);
     if (stray) problems.push(stray);
     if (layout.table.isText && cells.length === 1 && width > 2) {
-      note(
-        { column: layout.headings[0] ?? '', places: [0] },
-        'is alone on its line, with no separators',
-      );
+      const first = { column: layout.headings[0] ?? '', places: [0] };
+      problems.push(problemAt(row, first, 'is alone on its line, with no separators'));
     }
     if (problems.length > 0) return { record, problems };
 
     if (identifying.length > 0 && identifying.every(({ field }) => !record[field.name])) {
       const column = identifying.flatMap((one) => (one.places ? [one.column] : [])).join(' or ');
-      note({ column }, `is empty, and a row needs a ${wanted.anyOf?.join(' or ')}`);
+      problems.push(
+        problemAt(row, { column }, `is empty, and a row needs a ${wanted.anyOf?.join(' or ')}`),
+      );
     }
     for (const issue of schema.safeParse(record).error?.issues ?? []) {
       const source = sources.find(({ field }) => field.name === issue.path[0]);
-      note(source ?? { column: '' }, causeOf(issue));
+      problems.push(problemAt(row, source ?? { column: '' }, causeOf(issue)));
     }
     return { record, problems };
   };

@@ -5,7 +5,10 @@ import Papa from 'papaparse';
 import { ApiError } from '../../api/ApiError';
 import type { Row } from './Table';
 
-const BLOCK_BYTES = 256 * 1024;
+/** Small enough that a block's rows die young, which keeps the heap from growing. */
+const BLOCK_BYTES = 32 * 1024;
+/** No real row spans this many, so an unclosed quote is caught before it swallows the file. */
+const MAX_BLOCKS_IN_A_ROW = 16;
 
 const unclosedQuote = (row: number): ApiError =>
   new ApiError(
@@ -63,7 +66,8 @@ export async function* readCsv(
       // A block's unfinished last row is parsed again with the next block.
       const fault = errors.find(({ type, row = 0 }) => type === 'Quotes' && row < data.length);
       blocksWithNoRow = data.length === 0 ? blocksWithNoRow + 1 : 0;
-      if (fault || blocksWithNoRow > 2) throw unclosedQuote(next + (fault?.row ?? 0));
+      if (fault || blocksWithNoRow > MAX_BLOCKS_IN_A_ROW)
+        throw unclosedQuote(next + (fault?.row ?? 0));
       yield data.map((cells) => ({ number: next++, cells }));
       [earlier, last] = [last, data];
     }

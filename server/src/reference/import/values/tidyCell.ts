@@ -2,7 +2,8 @@ import { cleanText } from '@field-notices/domain';
 import { stripVTControlCharacters } from 'node:util';
 import { Unreadable } from './Unreadable';
 
-const ALREADY_TIDY = /^\w(?:[!-~]| (?=[!-~]))*$/;
+/** Most cells are plain ASCII with no padding, and need none of the work below. */
+const NEEDS_WORK = /^\W|[^ -~]| {2}| $/;
 /** `="007"`, which stops a spreadsheet from dropping zeros, or quotes with padding outside them. */
 const QUOTED = /^=?"((?:[^"]|"")*)"$/;
 
@@ -14,7 +15,7 @@ const DAMAGE: [RegExp, string][] = [
 
 /** A cell's text without padding or invisible characters. Line breaks inside it stay. */
 export function tidyCell(text: string): string | Unreadable {
-  if (text === '' || ALREADY_TIDY.test(text)) return text;
+  if (!NEEDS_WORK.test(text)) return text;
   const damage = DAMAGE.find(([pattern]) => pattern.test(text.trim()));
   if (damage) return new Unreadable(damage[1]);
   const visible = cleanText(stripVTControlCharacters(text).replace(/[\u200b\ufeff\u00ad]/g, ''));
