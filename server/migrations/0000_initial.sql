@@ -20,6 +20,7 @@ CREATE TABLE "delivery_leases" (
 CREATE TABLE "server_state" (
 	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"home" text,
 	"restored_at" timestamp with time zone,
 	"skipped_to_serial" integer DEFAULT 0 NOT NULL
 );

@@ -6,8 +6,6 @@ export interface ApiContext {
   /** The one organisation that this API serves. Others may share its database. */
   orgId: string;
   evidenceDir: string;
-  /** Called after a commit that queued something for the back office. */
-  onQueued: () => void;
 }
 
 /** A feature's routes. Each needs a session unless its `config.access` says otherwise. */

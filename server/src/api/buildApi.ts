@@ -13,6 +13,8 @@ import type { ApiContext } from './ApiRoutes';
 import { checkAccess } from './checkAccess';
 import { describeApi } from './describeApi';
 import { readEpoch } from './envelope';
+import { guardTransport } from './guardTransport';
+import { logRequest } from './logging';
 import { replyWithError } from './replyWithError';
 import { serveWebBuild } from './serveWebBuild';
 
@@ -23,20 +25,20 @@ export interface ApiOptions extends SignInOptions {
   /** The folder of the browser build, to serve it beside the API. */
   webRoot?: string;
   logger?: FastifyBaseLogger;
-  onQueued?: () => void;
   tls?: { cert: Buffer; key: Buffer };
   /** The addresses of proxies whose `X-Forwarded-*` headers are believed. */
   trustedProxies?: string[];
 }
 
-/** Twice the largest notice that the domain's text limits allow, with every character escaped. */
+/** Above the largest notice that the domain's text limits allow, with every character escaped. */
 export const MAX_JSON_BYTES = 512 * 1024;
+const SLOWEST_UPLOAD_MS = 30 * 60_000;
 
 /** The API for one organisation, not yet listening. Routes added to the result are not guarded. */
 export async function buildApi(options: ApiOptions): Promise<FastifyInstance> {
-  const { database, evidenceDir, onQueued = () => undefined } = options;
+  const { database, evidenceDir } = options;
   const orgId = orgIdFor(options.directory.tenantId);
-  const context: ApiContext = { database, orgId, evidenceDir, onQueued };
+  const context: ApiContext = { database, orgId, evidenceDir };
 
   const app: FastifyInstance = Fastify({
     ...(options.tls && { https: options.tls }),
@@ -45,8 +47,11 @@ export async function buildApi(options: ApiOptions): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustedProxies ?? false,
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: SLOWEST_UPLOAD_MS,
     frameworkErrors: replyWithError,
   });
+  guardTransport(app);
+  app.addHook('onResponse', logRequest);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw new ApiError('notFound', 'No such route');
@@ -58,6 +63,8 @@ export async function buildApi(options: ApiOptions): Promise<FastifyInstance> {
     api.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
     api.decorateRequest('session');
     api.decorateRequest('epoch', '');
+    // Phones keep an HTTP cache on disk, which would outlive a supervisor's sign-out.
+    api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
     api.addHook('onRequest', checkAccess(context, options.backOfficeKey));
     await describeApi(api);
 

@@ -2,6 +2,7 @@ import { SERVICE_NAME, type ErrorCode, type ErrorReply } from '@field-notices/do
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isOutage } from '../database/isOutage';
 import { ApiError } from './ApiError';
+import { causeOf } from './logging';
 
 const CODES_BY_STATUS: Record<number, ErrorCode> = {
   403: 'forbidden',
@@ -27,7 +28,7 @@ export function replyWithError(
   reply: FastifyReply,
 ): void {
   const { statusCode, code, message, details } = refusalFor(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  if (statusCode >= 500) request.log.error({ cause: causeOf(error) }, 'request failed');
   const body: ErrorReply = { service: SERVICE_NAME, code, message };
   void reply
     .code(statusCode)

@@ -2,11 +2,14 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json';
 import { demoCommand } from './demo';
+import { restoredCommand } from './restored';
+import { serveCommand } from './serve';
 import { importCommand } from './import';
 
 const program = new Command(manifest.name)
   .description(manifest.description)
   .version(manifest.version);
-for (const command of [demoCommand, importCommand]) program.addCommand(command);
+for (const command of [demoCommand, serveCommand, restoredCommand, importCommand])
+  program.addCommand(command);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -20,7 +20,7 @@ import { evidence as evidenceTable } from './tables';
 const PATH = '/infringements/:id/evidence/:evidenceId';
 const params = noticeParams.extend({ evidenceId: z.uuid() });
 
-export const evidenceRoutes: ApiRoutes = async (app, { database, evidenceDir, onQueued }) => {
+export const evidenceRoutes: ApiRoutes = async (app, { database, evidenceDir }) => {
   const receiveEvidence = evidenceReceiver(database, await openEvidenceFolder(evidenceDir));
   await app.register(multipart, { limits: UPLOAD_LIMITS });
 
@@ -40,7 +40,6 @@ export const evidenceRoutes: ApiRoutes = async (app, { database, evidenceDir, on
         const { id, sha256, infringementId } = evidence;
         requireSameIds([request.params.id, infringementId], [request.params.evidenceId, id]);
         await receiveEvidence(request.session, evidence, bytes);
-        onQueued();
         return { ...envelopeOf(request), id, remoteId: remoteIdFor(evidence), sha256 };
       } finally {
         // A phone reads the reply only once it has sent the whole body, even to a refusal.

@@ -9,7 +9,7 @@ import {
 } from '@field-notices/domain';
 import { z } from 'zod';
 import type { ApiRoutes } from '../api/ApiRoutes';
-import { envelopeOf, utcStamp } from '../api/envelope';
+import { envelopeOf, stampBeside } from '../api/envelope';
 import { requireSameIds } from '../api/requireSameIds';
 import { noticeReceiver } from './noticeReceiver';
 import { receiveEvent, receiveWithdrawal } from './receiveEvent';
@@ -17,7 +17,7 @@ import { receiveEvent, receiveWithdrawal } from './receiveEvent';
 export const noticeParams = z.object({ id: z.uuid() });
 
 /** The routes that write. Each answers only after its commit, and is safe to repeat. */
-export const noticeRoutes: ApiRoutes = async (app, { database, onQueued }) => {
+export const noticeRoutes: ApiRoutes = async (app, { database }) => {
   const receiveNotice = noticeReceiver(database);
 
   app.put(
@@ -32,8 +32,7 @@ export const noticeRoutes: ApiRoutes = async (app, { database, onQueued }) => {
     },
     async ({ session, params: { id }, body }) => {
       requireSameIds([id, body.id]);
-      const receivedAt = utcStamp(await receiveNotice(session, body));
-      onQueued();
+      const receivedAt = stampBeside(body, await receiveNotice(session, body));
       return { ...envelopeOf(session), id, backOfficeId: backOfficeIdFor(id), receivedAt };
     },
   );
@@ -51,7 +50,6 @@ export const noticeRoutes: ApiRoutes = async (app, { database, onQueued }) => {
     async ({ session, params, body }) => {
       requireSameIds([params.id, body.infringementId], [params.eventId, body.id]);
       await receiveEvent(database, session, body);
-      onQueued();
       return { ...envelopeOf(session), id: body.id };
     },
   );
@@ -68,7 +66,6 @@ export const noticeRoutes: ApiRoutes = async (app, { database, onQueued }) => {
     },
     async ({ session, params: { id }, body }) => {
       const withdrawal = await receiveWithdrawal(database, session, id, body);
-      onQueued();
       return { ...envelopeOf(session), id, withdrawal };
     },
   );

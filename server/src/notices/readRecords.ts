@@ -7,7 +7,7 @@ import {
   type NoticeRecord,
 } from '@field-notices/domain';
 import { inArray } from 'drizzle-orm';
-import { utcStamp } from '../api/envelope';
+import { stampBeside } from '../api/envelope';
 import type { Queries } from '../database/Database';
 import { remoteIdFor } from '../evidence/remoteIdFor';
 import { evidence } from '../evidence/tables';
@@ -16,7 +16,7 @@ import { events, type notices } from './tables';
 /** The audit events that follow from a notice's own row. */
 export const milestonesOf = (notice: Notice, receivedAt: Date): AuditEvent[] => [
   ...openingEvents(notice),
-  milestoneEvent(notice, 'synced', utcStamp(receivedAt)),
+  milestoneEvent(notice, 'synced', stampBeside(notice, receivedAt)),
 ];
 
 type NoticeRow = Pick<typeof notices.$inferSelect, 'id' | 'body' | 'receivedAt'>;

@@ -7,7 +7,7 @@ import {
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../api/ApiError';
-import { utcStamp } from '../api/envelope';
+import { stampBeside } from '../api/envelope';
 import type { Flag } from '../back-office/messages';
 import type { Queries } from '../database/Database';
 import type { Session } from '../sign-in/sessions';
@@ -64,7 +64,7 @@ export async function receiveWithdrawal(
   request: WithdrawRequest,
 ): Promise<Withdrawal> {
   const { user } = session;
-  const { id = randomUUID(), at = utcStamp(new Date()), userId = user.id, reason } = request;
+  const { id = randomUUID(), userId = user.id, reason } = request;
   if (user.role !== 'supervisor') {
     throw new ApiError('forbidden', 'Only a supervisor can withdraw a notice');
   }
@@ -85,7 +85,7 @@ export async function receiveWithdrawal(
     infringementId: notice.id,
     userId: actor.id,
     officer: officerOf(actor),
-    at,
+    at: request.at ?? stampBeside(notice, new Date()),
     action: 'withdrawn',
     reason,
   };

@@ -42,25 +42,29 @@ function signInFailed(error: unknown): ApiError {
 /** Discovery waits for the first sign-in, so phones with a session sync while the directory is down. */
 export function connectDirectory({ issuer, tenantId, clientId }: DirectoryOptions): Directory {
   const issuerUrl = new URL(issuer);
-  let discovered: Promise<oidc.Configuration> | undefined;
+  const execute = isLoopback(issuerUrl.hostname) ? [oidc.allowInsecureRequests] : [];
+  let discovered: Promise<oidc.ServerMetadata> | undefined;
 
-  const configuration = (): Promise<oidc.Configuration> =>
+  const metadata = (): Promise<oidc.ServerMetadata> =>
     (discovered ??= oidc
-      .discovery(issuerUrl, clientId, undefined, oidc.None(), {
-        timeout: TIMEOUT_SECONDS,
-        execute: [
-          oidc.enableNonRepudiationChecks,
-          ...(isLoopback(issuerUrl.hostname) ? [oidc.allowInsecureRequests] : []),
-        ],
-      })
+      .discovery(issuerUrl, clientId, undefined, oidc.None(), { timeout: TIMEOUT_SECONDS, execute })
+      .then((found) => found.serverMetadata())
       .catch((error: unknown) => {
         discovered = undefined;
         throw unreachable(error);
       }));
 
+  /** A new one fetches the signing keys afresh, so that a rotation takes effect at once. */
+  async function newConfiguration(): Promise<oidc.Configuration> {
+    const configuration = new oidc.Configuration(await metadata(), clientId, undefined, oidc.None());
+    configuration.timeout = TIMEOUT_SECONDS;
+    for (const apply of [...execute, oidc.enableNonRepudiationChecks]) apply(configuration);
+    return configuration;
+  }
+
   return {
     async describe() {
-      const authorizationEndpoint = (await configuration()).serverMetadata().authorization_endpoint;
+      const authorizationEndpoint = (await metadata()).authorization_endpoint;
       if (!authorizationEndpoint) throw unreachable(new Error('No authorization endpoint'));
       return { authorizationEndpoint, clientId, scopes: SCOPES };
     },
@@ -71,17 +75,14 @@ export function connectDirectory({ issuer, tenantId, clientId }: DirectoryOption
       callback.search = new URL(callbackUrl).search;
 
       const tokens = await oidc
-        .authorizationCodeGrant(await configuration(), callback, {
+        .authorizationCodeGrant(await newConfiguration(), callback, {
           pkceCodeVerifier: codeVerifier,
           expectedNonce: nonce,
           // The app made the state, and has checked it.
           expectedState: oidc.skipStateCheck,
         })
         .catch((error: unknown) => {
-          if (!isRefusal(error)) throw unreachable(error);
-          // The library will not fetch keys twice in a minute, and the directory may have new ones.
-          if (error instanceof oidc.ClientError) discovered = undefined;
-          throw signInFailed(error);
+          throw isRefusal(error) ? signInFailed(error) : unreachable(error);
         });
 
       const claims = tokens.claims();

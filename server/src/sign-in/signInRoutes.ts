@@ -18,14 +18,14 @@ import { userFromClaims } from './userFromClaims';
 
 export interface SignInOptions {
   directory: DirectoryOptions;
-  /** Where the directory may send a browser back to. The phones' own scheme is always allowed. */
+  /** Where the directory may send a browser back to. The phones' own address is always allowed. */
   redirectUris?: string[];
   sessionHours?: number;
   /** Tries from one address. The default lets a whole depot start its shift together. */
   signInsPerMinute?: number;
 }
 
-const PHONE_SCHEME = 'fieldnotices:';
+export const PHONE_REDIRECT_URI = 'fieldnotices://auth';
 
 export const signInRoutes: ApiRoutes<SignInOptions> = async (app, options) => {
   const { database, redirectUris = [], sessionHours = 12, signInsPerMinute = 600 } = options;
@@ -37,8 +37,7 @@ export const signInRoutes: ApiRoutes<SignInOptions> = async (app, options) => {
   });
 
   function checkRedirect(redirectUri: string): void {
-    const { protocol, href } = new URL(redirectUri);
-    if (protocol !== PHONE_SCHEME && !redirectUris.some((uri) => new URL(uri).href === href)) {
+    if (![PHONE_REDIRECT_URI, ...redirectUris].includes(redirectUri)) {
       throw new ApiError('signInFailed', `This server does not sign in through ${redirectUri}`);
     }
   }
