@@ -64,7 +64,10 @@ export async function buildApi(options: ApiOptions): Promise<FastifyInstance> {
     api.decorateRequest('session');
     api.decorateRequest('epoch', '');
     // Phones keep an HTTP cache on disk, which would outlive a supervisor's sign-out.
-    api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+    api.addHook(
+      'onRequest',
+      async (_request, reply) => void reply.header('cache-control', 'no-store'),
+    );
     api.addHook('onRequest', checkAccess(context, options.backOfficeKey));
     await describeApi(api);
 

@@ -1,4 +1,11 @@
-import { MINUTE_MS, epochOf, toStamp, type Notice, type Reply, type Stamp } from '@field-notices/domain';
+import {
+  MINUTE_MS,
+  epochOf,
+  toStamp,
+  type Notice,
+  type Reply,
+  type Stamp,
+} from '@field-notices/domain';
 import type { Queries } from '../database/Database';
 
 export const utcStamp = (date: Date): Stamp => toStamp(date.getTime(), 0);

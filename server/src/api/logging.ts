@@ -1,7 +1,11 @@
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 
 /** Logs the route's pattern and not its URL, whose query may name a person. */
-export function logRequest(request: FastifyRequest, reply: FastifyReply, done: HookHandlerDoneFunction): void {
+export function logRequest(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  done: HookHandlerDoneFunction,
+): void {
   const { method, routeOptions, session } = request;
   if (routeOptions.url !== '/health') {
     const [status, ms] = [reply.statusCode, Math.round(reply.elapsedTime)];

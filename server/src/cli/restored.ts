@@ -11,11 +11,18 @@ function parseSkip(text: string): number {
 
 export const restoredCommand = new Command('restored')
   .description('finish restoring a backup (reads DATABASE_URL and EVIDENCE_DIR)')
-  .option('--skip <count>', 'more than the numbers handed out since the backup', parseSkip, DEFAULT_SKIP)
+  .option(
+    '--skip <count>',
+    'more than the numbers handed out since the backup',
+    parseSkip,
+    DEFAULT_SKIP,
+  )
   .action(async ({ skip }: { skip: number }) => {
     const settings = readSettings(storageSettingsSchema);
     const database = await openDatabase(settings.DATABASE_URL).catch(blaming('DATABASE_URL'));
-    const skippedTo = await markRestored(database, settings.EVIDENCE_DIR, skip).finally(() => database.close());
+    const skippedTo = await markRestored(database, settings.EVIDENCE_DIR, skip).finally(() =>
+      database.close(),
+    );
     console.log(`Notice numbers continue from ${skippedTo + 1}.`);
     console.log('Everyone must sign in again, and their phones will then resend what they hold.');
     console.log('Take a new backup now, then start the server.');

@@ -13,7 +13,11 @@ export const DEFAULT_SKIP = 100_000;
  * The last step of a restore. It starts a new epoch, so that phones resend what they hold, and skips
  * the numbers that may have been handed out since the backup. Returns the last serial skipped.
  */
-export async function markRestored(database: Database, evidenceDir: string, skip = DEFAULT_SKIP): Promise<number> {
+export async function markRestored(
+  database: Database,
+  evidenceDir: string,
+  skip = DEFAULT_SKIP,
+): Promise<number> {
   // Each skip is also noted outside the database, so restoring one backup twice skips further.
   const notes = join(evidenceDir, 'skipped-to');
   await mkdir(notes, { recursive: true });
@@ -35,7 +39,9 @@ export async function markRestored(database: Database, evidenceDir: string, skip
     // The backup may hold sessions that have since been signed out.
     await revokeSessions(transaction);
     // A new cluster counts transactions from the start again.
-    await transaction.query(`update notice_changes set changed_in = '0' where changed_in > ${THIS_COMMIT}`);
+    await transaction.query(
+      `update notice_changes set changed_in = '0' where changed_in > ${THIS_COMMIT}`,
+    );
     return state.serial;
   });
 }

@@ -42,7 +42,8 @@ const addressList = z
   .string()
   .transform((text) => text.split(',').map((address) => address.trim()))
   .refine(
-    (list) => list.every((address) => addressOrRange.safeParse(address).success && !address.endsWith('/0')),
+    (list) =>
+      list.every((address) => addressOrRange.safeParse(address).success && !address.endsWith('/0')),
     'Must be IP addresses or ranges such as 10.0.0.0/24, separated by commas',
   );
 
@@ -58,7 +59,10 @@ const serveShape = storageSettingsSchema.extend({
   ENTRA_ISSUER: secureUrl.optional(),
   OFFICER_NUMBER_CLAIM: z.string().optional(),
   SESSION_HOURS: wholeNumber(1, 720).optional(),
-  BACK_OFFICE_KEY: required('a random key').regex(/^[!-~]{32,}$/, 'Must be 32 or more characters, without spaces'),
+  BACK_OFFICE_KEY: required('a random key').regex(
+    /^[!-~]{32,}$/,
+    'Must be 32 or more characters, without spaces',
+  ),
   BACK_OFFICE_URL: secureUrl.optional(),
   BACK_OFFICE_SECRET: z
     .string()
@@ -89,7 +93,10 @@ export const serveSettingsSchema = serveShape.superRefine((settings, context) =>
   }
   const { HOST, TLS_CERT_FILE: cert, TLS_KEY_FILE: key, TRUSTED_PROXIES } = settings;
   if (!isLoopback(HOST) && !cert && !TRUSTED_PROXIES) {
-    fault('HOST', 'Other machines could connect, so set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES');
+    fault(
+      'HOST',
+      'Other machines could connect, so set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES',
+    );
   }
   try {
     if (cert && key) createSecureContext({ cert, key });
@@ -99,8 +106,13 @@ export const serveSettingsSchema = serveShape.superRefine((settings, context) =>
 });
 
 /** Reads settings from the environment, where blank means unset. Its error names each one at fault. */
-export function readSettings<Settings>(schema: z.ZodType<Settings>, environment = process.env): Settings {
-  const parsed = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+export function readSettings<Settings>(
+  schema: z.ZodType<Settings>,
+  environment = process.env,
+): Settings {
+  const parsed = schema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
   if (parsed.success) return parsed.data;
   const faults = parsed.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
   throw new Error(['These settings need attention:', ...faults].join('\n'));

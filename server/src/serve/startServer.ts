@@ -20,7 +20,11 @@ interface Surroundings {
   webRoot: string;
 }
 
-async function serveFrom(database: Database, settings: ServeSettings, { log, webRoot }: Surroundings): Promise<RunningServer> {
+async function serveFrom(
+  database: Database,
+  settings: ServeSettings,
+  { log, webRoot }: Surroundings,
+): Promise<RunningServer> {
   const { ENTRA_TENANT_ID: tenantId, EVIDENCE_DIR: evidenceDir, WEB_ORIGIN: webOrigin } = settings;
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = settings;
   await checkDatabase(database).catch(blaming('DATABASE_URL'));
@@ -46,7 +50,9 @@ async function serveFrom(database: Database, settings: ServeSettings, { log, web
   });
   const url = await api
     .listen({ host: settings.HOST, port: settings.PORT })
-    .catch((error: NodeJS.ErrnoException) => blaming(/ADDRINUSE|ACCES/.test(error.code ?? '') ? 'PORT' : 'HOST')(error));
+    .catch((error: NodeJS.ErrnoException) =>
+      blaming(/ADDRINUSE|ACCES/.test(error.code ?? '') ? 'PORT' : 'HOST')(error),
+    );
 
   const { BACK_OFFICE_URL, BACK_OFFICE_SECRET: secret } = settings;
   const orgId = orgIdFor(tenantId);
@@ -67,7 +73,10 @@ async function serveFrom(database: Database, settings: ServeSettings, { log, web
 }
 
 /** The API and the back-office push, on PostgreSQL. */
-export async function startServer(settings: ServeSettings, surroundings: Surroundings): Promise<RunningServer> {
+export async function startServer(
+  settings: ServeSettings,
+  surroundings: Surroundings,
+): Promise<RunningServer> {
   const database = await openDatabase(settings.DATABASE_URL).catch(blaming('DATABASE_URL'));
   return serveFrom(database, settings, surroundings).catch(async (error: unknown) => {
     await database.close();

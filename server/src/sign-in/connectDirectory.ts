@@ -56,7 +56,12 @@ export function connectDirectory({ issuer, tenantId, clientId }: DirectoryOption
 
   /** A new one fetches the signing keys afresh, so that a rotation takes effect at once. */
   async function newConfiguration(): Promise<oidc.Configuration> {
-    const configuration = new oidc.Configuration(await metadata(), clientId, undefined, oidc.None());
+    const configuration = new oidc.Configuration(
+      await metadata(),
+      clientId,
+      undefined,
+      oidc.None(),
+    );
     configuration.timeout = TIMEOUT_SECONDS;
     for (const apply of [...execute, oidc.enableNonRepudiationChecks]) apply(configuration);
     return configuration;

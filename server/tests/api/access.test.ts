@@ -1,6 +1,16 @@
 import { expect, test } from 'vitest';
 import { councilsOnOneDatabase, outcomeOf, type Officer } from '../support/createCouncil';
-import { askForBlock, get, getEvidence, json, putEvent, putEvidence, putNotice, withdraw, type ApiRequest } from '../support/requests';
+import {
+  askForBlock,
+  get,
+  getEvidence,
+  json,
+  putEvent,
+  putEvidence,
+  putNotice,
+  withdraw,
+  type ApiRequest,
+} from '../support/requests';
 import { photoBy, printedBy } from '../support/samples';
 
 const newCouncil = councilsOnOneDatabase();
@@ -29,20 +39,85 @@ const EVIDENCE = `${NOTICE}/evidence/{evidenceId}`;
 /** Route, what is tried, the request, and the answers to the four callers in the order above. */
 const TABLE: [string, string, (scene: Scene, me: Officer) => ApiRequest, string[]][] = [
   ['GET /reference', 'their own lists', () => get('/reference'), [OK, OK, OK, OK]],
-  ['PUT /reference/{kind}', 'an upload', () => json('PUT', '/reference/offences', {}), [OUT, OUT, OUT, OUT]],
-  ['POST /number-blocks', 'their own device', (_, me) => askForBlock(me.deviceId), [OK, OK, OK, OK]],
-  ['POST /number-blocks', "the author's device", ({ author }) => askForBlock(author.deviceId), [OK, OUT, OUT, OUT]],
-  [`PUT ${NOTICE}`, "a notice in the author's name", ({ author }) => putNotice(author.write()), [OK, NO, NO, '403 otherOrganisation']],
-  [`PUT ${NOTICE}`, "their own notice under the author's id", ({ notice }, me) => putNotice(me.write({ id: notice.id })), [OK, NO, NO, '409 conflict']],
-  [`PUT ${NOTICE}/events/{eventId}`, 'their own event', ({ notice }, me) => putEvent(printedBy(me, notice)), [OK, NO, OK, ABSENT]],
-  [`PUT ${NOTICE}/events/{eventId}`, "an event in the author's name", ({ notice, author }) => putEvent(printedBy(author, notice)), [OK, NO, NO, ABSENT]],
-  [`PUT ${EVIDENCE}`, 'their own photo', ({ notice }, me) => putEvidence(photoBy(me, notice)), [OK, NO, OK, ABSENT]],
-  [`PUT ${EVIDENCE}`, "a photo in the author's name", ({ notice, author }) => putEvidence(photoBy(author, notice)), [OK, NO, NO, ABSENT]],
-  [`GET ${EVIDENCE}`, "the author's photo", ({ photo }) => getEvidence(photo), [OK, NO, OK, ABSENT]],
-  [`POST ${NOTICE}/withdraw`, "the author's notice", ({ notice }) => withdraw(notice), [NO, NO, OK, ABSENT]],
+  [
+    'PUT /reference/{kind}',
+    'an upload',
+    () => json('PUT', '/reference/offences', {}),
+    [OUT, OUT, OUT, OUT],
+  ],
+  [
+    'POST /number-blocks',
+    'their own device',
+    (_, me) => askForBlock(me.deviceId),
+    [OK, OK, OK, OK],
+  ],
+  [
+    'POST /number-blocks',
+    "the author's device",
+    ({ author }) => askForBlock(author.deviceId),
+    [OK, OUT, OUT, OUT],
+  ],
+  [
+    `PUT ${NOTICE}`,
+    "a notice in the author's name",
+    ({ author }) => putNotice(author.write()),
+    [OK, NO, NO, '403 otherOrganisation'],
+  ],
+  [
+    `PUT ${NOTICE}`,
+    "their own notice under the author's id",
+    ({ notice }, me) => putNotice(me.write({ id: notice.id })),
+    [OK, NO, NO, '409 conflict'],
+  ],
+  [
+    `PUT ${NOTICE}/events/{eventId}`,
+    'their own event',
+    ({ notice }, me) => putEvent(printedBy(me, notice)),
+    [OK, NO, OK, ABSENT],
+  ],
+  [
+    `PUT ${NOTICE}/events/{eventId}`,
+    "an event in the author's name",
+    ({ notice, author }) => putEvent(printedBy(author, notice)),
+    [OK, NO, NO, ABSENT],
+  ],
+  [
+    `PUT ${EVIDENCE}`,
+    'their own photo',
+    ({ notice }, me) => putEvidence(photoBy(me, notice)),
+    [OK, NO, OK, ABSENT],
+  ],
+  [
+    `PUT ${EVIDENCE}`,
+    "a photo in the author's name",
+    ({ notice, author }) => putEvidence(photoBy(author, notice)),
+    [OK, NO, NO, ABSENT],
+  ],
+  [
+    `GET ${EVIDENCE}`,
+    "the author's photo",
+    ({ photo }) => getEvidence(photo),
+    [OK, NO, OK, ABSENT],
+  ],
+  [
+    `POST ${NOTICE}/withdraw`,
+    "the author's notice",
+    ({ notice }) => withdraw(notice),
+    [NO, NO, OK, ABSENT],
+  ],
   ['GET /infringements', 'their own list', () => get('/infringements'), [OK, OK, OK, OK]],
-  ['GET /infringements/changes', 'their own feed', () => get('/infringements/changes'), [OK, OK, OK, OK]],
-  ['POST /auth/sign-out', 'their own session', () => json('POST', '/auth/sign-out', {}), [OK, OK, OK, OK]],
+  [
+    'GET /infringements/changes',
+    'their own feed',
+    () => get('/infringements/changes'),
+    [OK, OK, OK, OK],
+  ],
+  [
+    'POST /auth/sign-out',
+    'their own session',
+    () => json('POST', '/auth/sign-out', {}),
+    [OK, OK, OK, OK],
+  ],
 ];
 const PUBLIC = ['GET /health', 'GET /openapi.json', 'GET /auth/config', 'POST /auth/session'];
 
@@ -86,7 +161,11 @@ test('only the author and a supervisor find the notice in a list or a search', a
 test('the database refuses to change, delete or truncate a record', async () => {
   const { database } = (await setScene()).council;
   for (const table of ['notices', 'events', 'evidence', 'conflicts', 'number_blocks']) {
-    for (const statement of [`update ${table} set id = id`, `delete from ${table}`, `truncate ${table} cascade`]) {
+    for (const statement of [
+      `update ${table} set id = id`,
+      `delete from ${table}`,
+      `truncate ${table} cascade`,
+    ]) {
       await expect(database.query(statement)).rejects.toThrow('permanent record');
     }
   }

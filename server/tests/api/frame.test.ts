@@ -45,7 +45,10 @@ test('a notice whose long texts are all at their limits is accepted', async () =
   const wording = Object.keys(council).filter((key) => /Wording|Instructions/.test(key));
   const notice = ranger.write({
     category: 'animal',
-    subject: { ...animalRules.fromForm(animalRules.blank), ownerName: '㌖'.repeat(TEXT_LIMITS.name) },
+    subject: {
+      ...animalRules.fromForm(animalRules.blank),
+      ownerName: '㌖'.repeat(TEXT_LIMITS.name),
+    },
     notes: prose,
     offence: { ...offence, description: prose },
     council: { ...council, ...Object.fromEntries(wording.map((key) => [key, prose])) },
@@ -63,7 +66,11 @@ test('sign-out revokes the session, and no reply may be cached', async () => {
 test('cleartext from another machine is refused, unless a declared proxy had it over https', async () => {
   const { app } = await newCouncil({ trustedProxies: ['10.0.0.0/24'] });
   const via = (remoteAddress: string, protocol: string, url = '/openapi.json') =>
-    app.inject({ url, remoteAddress, headers: { 'x-forwarded-for': '203.0.113.9', 'x-forwarded-proto': protocol } });
+    app.inject({
+      url,
+      remoteAddress,
+      headers: { 'x-forwarded-for': '203.0.113.9', 'x-forwarded-proto': protocol },
+    });
   expect((await via('10.0.0.5', 'https')).headers['strict-transport-security']).toBeDefined();
   expect(outcomeOf(await via('10.0.0.5', 'https'))).toBe('200');
   expect(outcomeOf(await via('10.0.0.5', 'http'))).toBe('403 forbidden');
@@ -76,7 +83,8 @@ test('the browser build is served beside the API, and again where sign-in return
   onTestFinished(() => rm(webRoot, { recursive: true }));
   await writeFile(join(webRoot, 'index.html'), '<p>The app');
   const { callAsNobody } = await newCouncil({ webRoot });
-  for (const url of ['/', '/auth?code=1']) expect((await callAsNobody('GET', url)).body).toBe('<p>The app');
+  for (const url of ['/', '/auth?code=1'])
+    expect((await callAsNobody('GET', url)).body).toBe('<p>The app');
   expect(outcomeOf(await callAsNobody('GET', '/missing.js'))).toBe('404 notFound');
   expect(outcomeOf(await callAsNobody('GET', '/infringements'))).toBe('401 unauthenticated');
 });
@@ -99,7 +107,13 @@ test('logs hold no token and no personal detail, even when a request fails', asy
   expect(log).toContain('"route":"/infringements/:id","status":200');
   expect(log).toContain('ENOENT');
   expect(log).toContain('violates check constraint');
-  for (const secret of ['Private', 'ABC123', ranger.token, ranger.deviceId, ranger.user.displayName]) {
+  for (const secret of [
+    'Private',
+    'ABC123',
+    ranger.token,
+    ranger.deviceId,
+    ranger.user.displayName,
+  ]) {
     expect(log).not.toContain(secret);
   }
 });

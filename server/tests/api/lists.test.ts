@@ -14,10 +14,11 @@ describe('the list', () => {
     const ranger = await (await newCouncil()).signIn();
     const [earlier, later] = [stampNow(-60_000), stampNow()];
     const issued = [];
-    for (const issuedAt of [later, earlier, later, later, earlier]) issued.push(await ranger.issue({ issuedAt }));
+    for (const issuedAt of [later, earlier, later, later, earlier])
+      issued.push(await ranger.issue({ issuedAt }));
 
     const seen = [];
-    for (let page = { cursor: '', hasMore: true } as NoticePage; page.hasMore; ) {
+    for (let page = { cursor: '', hasMore: true } as NoticePage; page.hasMore;) {
       page = await ranger.list({ limit: '2', before: page.cursor });
       seen.push(...page.records.map(({ notice }) => notice));
     }
@@ -68,11 +69,12 @@ describe('the list', () => {
 describe('the feed of changes', () => {
   /** Any open transaction on the cluster holds the feed back, so `next` waits for what it expects. */
   async function follow(officer: Officer) {
-    const read = (query: Record<string, string>) => officer.list({ limit: '1', ...query }, '/infringements/changes');
+    const read = (query: Record<string, string>) =>
+      officer.list({ limit: '1', ...query }, '/infringements/changes');
     let { cursor } = await read({});
     async function poll() {
       const records = [];
-      for (let hasMore = true; hasMore; ) {
+      for (let hasMore = true; hasMore;) {
         const page = await read({ since: cursor });
         records.push(...page.records);
         ({ cursor, hasMore } = page);
@@ -89,7 +91,10 @@ describe('the feed of changes', () => {
 
   test('a ranger learns of each change to their own notices, and of nobody else’s', async () => {
     const council = await newCouncil();
-    const [ranger, supervisor] = [await council.signIn(), await council.signIn({ role: 'supervisor' })];
+    const [ranger, supervisor] = [
+      await council.signIn(),
+      await council.signIn({ role: 'supervisor' }),
+    ];
     const [own, everyone] = [await follow(ranger), await follow(supervisor)];
     const outsider = await follow(await (await newCouncil()).signIn({ role: 'supervisor' }));
     const [other, notice] = [await supervisor.issue(), await ranger.issue()];
@@ -114,7 +119,10 @@ describe('the feed of changes', () => {
     await feed.next(1);
 
     const quick = await council.database.transaction(async (transaction) => {
-      await transaction.query(`update notice_changes set changed_in = ${THIS_COMMIT} where notice_id = $1`, [slow.id]);
+      await transaction.query(
+        `update notice_changes set changed_in = ${THIS_COMMIT} where notice_id = $1`,
+        [slow.id],
+      );
       const notice = await ranger.issue();
       expect(await feed.poll()).toEqual([]);
       return notice;

@@ -26,20 +26,29 @@ test('a repeated request burns no block, even at once or after the prefix change
   await saveOrganisation(council.database, council.orgId, { name: 'Renamed', prefix: 'RN' });
   replies.push(await ranger.send(request));
 
-  for (const reply of replies) expect(reply.json().block).toMatchObject({ prefix: 'KC', start: 51 });
-  expect((await ranger.send(askForBlock(ranger.deviceId))).json().block).toMatchObject({ prefix: 'RN', start: 101 });
+  for (const reply of replies)
+    expect(reply.json().block).toMatchObject({ prefix: 'KC', start: 51 });
+  expect((await ranger.send(askForBlock(ranger.deviceId))).json().block).toMatchObject({
+    prefix: 'RN',
+    start: 101,
+  });
 });
 
 test("another device's request id never gives away its block", async () => {
   const council = await newCouncil();
   const [first, second] = [await council.signIn(), await council.signIn()];
-  expect(outcomeOf(await second.send(askForBlock(second.deviceId, first.block.id)))).toBe('409 conflict');
+  expect(outcomeOf(await second.send(askForBlock(second.deviceId, first.block.id)))).toBe(
+    '409 conflict',
+  );
 });
 
 test('the last block stops at seven digits, and numbers never wrap round', async () => {
   const { database, orgId, signIn } = await newCouncil();
   const ranger = await signIn();
-  await database.query('update number_counters set last_serial = $2 where org_id = $1', [orgId, LAST_SERIAL - 9]);
+  await database.query('update number_counters set last_serial = $2 where org_id = $1', [
+    orgId,
+    LAST_SERIAL - 9,
+  ]);
   const ask = () => ranger.send(askForBlock(ranger.deviceId));
   expect((await ask()).json().block).toMatchObject({ start: LAST_SERIAL - 8, end: LAST_SERIAL });
   expect(outcomeOf(await ask())).toBe('409 numbersExhausted');
@@ -49,5 +58,7 @@ test('a council that has not imported its organisation is told so', async () => 
   const api = await createTestApi({ database: (await newCouncil()).database });
   onTestFinished(api.close);
   const { call, deviceId } = await api.signIn();
-  expect(outcomeOf(await call('POST', '/number-blocks', { requestId: randomUUID(), deviceId }))).toBe('409 notSetUp');
+  expect(
+    outcomeOf(await call('POST', '/number-blocks', { requestId: randomUUID(), deviceId })),
+  ).toBe('409 notSetUp');
 });

@@ -6,7 +6,8 @@ import { get, putEvent, putEvidence, putNotice, withdraw } from '../support/requ
 import { noticeBy, photoBy, printedBy } from '../support/samples';
 
 const newCouncil = councilsOnOneDatabase();
-const restore = ({ database, evidenceDir }: Council, skip = 1000) => markRestored(database, evidenceDir, skip);
+const restore = ({ database, evidenceDir }: Council, skip = 1000) =>
+  markRestored(database, evidenceDir, skip);
 
 /** Someone whose only sign-in came after the backup, and the phone that they left to a colleague. */
 async function forgottenAuthor(council: Council) {
@@ -59,7 +60,9 @@ test("a colleague can resend a forgotten author's records, which are flagged", a
   ];
 
   expect(replies.map(outcomeOf)).toEqual(['200', '200', '200', '200']);
-  expect((await council.flagCodes()).map(([first]) => first)).toEqual(Array(4).fill('unverifiedAuthor'));
+  expect((await council.flagCodes()).map(([first]) => first)).toEqual(
+    Array(4).fill('unverifiedAuthor'),
+  );
   expect(replies[3].json().withdrawal.userId).toBe(supervisor.user.id);
 });
 

@@ -11,7 +11,10 @@ import { newSigningKey, startScriptedDirectory } from '../support/startScriptedD
 
 const newCouncil = councilsOnOneDatabase();
 
-async function withScriptedDirectory(options: Partial<ApiOptions> = {}, officerNumberClaim?: string) {
+async function withScriptedDirectory(
+  options: Partial<ApiOptions> = {},
+  officerNumberClaim?: string,
+) {
   const directory = await startScriptedDirectory();
   onTestFinished(directory.close);
   const council = await newCouncil({ ...options, directory: { ...directory, officerNumberClaim } });
@@ -27,8 +30,13 @@ describe('with a real OpenID provider', () => {
     const directory = await startDirectory(randomUUID());
     onTestFinished(directory.close);
     const council = await newCouncil({ directory });
-    const config = authConfigSchema.parse((await council.callAsNobody('GET', '/auth/config')).json());
-    const approve = async (account: string) => ({ ...(await authorise(config, account)), deviceId: randomUUID() });
+    const config = authConfigSchema.parse(
+      (await council.callAsNobody('GET', '/auth/config')).json(),
+    );
+    const approve = async (account: string) => ({
+      ...(await authorise(config, account)),
+      deviceId: randomUUID(),
+    });
     const post = (body: object) => council.callAsNobody('POST', '/auth/session', body);
     return { council, approve, post };
   }
@@ -38,9 +46,16 @@ describe('with a real OpenID provider', () => {
     const address = await council.listen();
     const ranger = await signInOverHttp(address, 'ranger');
     const supervisor = await signInOverHttp(address, 'supervisor');
-    expect(ranger.user).toMatchObject({ role: 'ranger', officerNumber: 'R1042', orgId: council.orgId });
+    expect(ranger.user).toMatchObject({
+      role: 'ranger',
+      officerNumber: 'R1042',
+      orgId: council.orgId,
+    });
     expect(supervisor.user.role).toBe('supervisor');
-    expect((Date.parse(ranger.expiresAt) - Date.parse(ranger.serverTime)) / 3_600_000).toBeCloseTo(12, 1);
+    expect((Date.parse(ranger.expiresAt) - Date.parse(ranger.serverTime)) / 3_600_000).toBeCloseTo(
+      12,
+      1,
+    );
   });
 
   test('Acceptance 11: an account with no role is told that it is not enabled', async () => {
@@ -54,7 +69,11 @@ describe('with a real OpenID provider', () => {
     const { approve, post } = await withProvider();
     const used = await approve('ranger');
     expect(outcomeOf(await post(used))).toBe('200');
-    const bodies = [used, { ...(await approve('ranger')), codeVerifier: 'x'.repeat(43) }, await approve('a stranger')];
+    const bodies = [
+      used,
+      { ...(await approve('ranger')), codeVerifier: 'x'.repeat(43) },
+      await approve('a stranger'),
+    ];
     for (const body of bodies) expect(outcomeOf(await post(body))).toBe('400 signInFailed');
   });
 });
@@ -119,7 +138,9 @@ describe('sessions', () => {
     const { token, user } = sessionReplySchema.parse((await signIn()).json());
     expect(JSON.stringify(await council.database.orm.select().from(sessions))).not.toContain(token);
     expect(outcomeOf(await listWith(token))).toBe('200');
-    await council.database.query('update sessions set expires_at = now() where user_id = $1', [user.id]);
+    await council.database.query('update sessions set expires_at = now() where user_id = $1', [
+      user.id,
+    ]);
     expect(outcomeOf(await listWith(token))).toBe('401 unauthenticated');
   });
 
@@ -127,7 +148,9 @@ describe('sessions', () => {
     const { directory, signIn, listWith } = await withScriptedDirectory();
     const oid = randomUUID();
     const [own, colleagues] = [(await signIn({ oid })).json(), (await signIn()).json()];
-    expect((await signIn({ oid, roles: [] })).json().userId).toBe(userIdFor(directory.tenantId, oid));
+    expect((await signIn({ oid, roles: [] })).json().userId).toBe(
+      userIdFor(directory.tenantId, oid),
+    );
     expect(outcomeOf(await listWith(own.token))).toBe('401 unauthenticated');
     expect(outcomeOf(await listWith(colleagues.token))).toBe('200');
   });
@@ -135,12 +158,17 @@ describe('sessions', () => {
   test('an installation belongs to one organisation', async () => {
     const { directory, post } = await withScriptedDirectory();
     const { deviceId } = await (await newCouncil()).signIn();
-    expect(outcomeOf(await post({ ...(await directory.approve()), deviceId }))).toBe('403 otherOrganisation');
+    expect(outcomeOf(await post({ ...(await directory.approve()), deviceId }))).toBe(
+      '403 otherOrganisation',
+    );
   });
 
   test('a browser may sign in only through a listed address', async () => {
-    const { directory, post } = await withScriptedDirectory({ redirectUris: ['https://notices.example/auth'] });
-    const through = async (redirectUri: string) => outcomeOf(await post({ ...(await directory.approve()), redirectUri }));
+    const { directory, post } = await withScriptedDirectory({
+      redirectUris: ['https://notices.example/auth'],
+    });
+    const through = async (redirectUri: string) =>
+      outcomeOf(await post({ ...(await directory.approve()), redirectUri }));
     expect(await through('https://notices.example/auth')).toBe('200');
     expect(await through('https://elsewhere.example/auth')).toBe('400 signInFailed');
   });

@@ -34,7 +34,10 @@ test.each([
   ['ENTRA_TENANT_ID', { ENTRA_TENANT_ID: 'common' }],
   ['ENTRA_ISSUER', { ENTRA_ISSUER: 'http://directory.example' }],
   ['BACK_OFFICE_KEY', { BACK_OFFICE_KEY: 'secret-password' }],
-  ['BACK_OFFICE_URL', { BACK_OFFICE_URL: 'http://127.0.0.1.example/in', BACK_OFFICE_SECRET: SECRET }],
+  [
+    'BACK_OFFICE_URL',
+    { BACK_OFFICE_URL: 'http://127.0.0.1.example/in', BACK_OFFICE_SECRET: SECRET },
+  ],
   ['BACK_OFFICE_SECRET', { BACK_OFFICE_URL: 'https://records.example/in' }],
   ['HOST', { HOST: '0.0.0.0' }],
   ['PORT', { PORT: 'eighty' }],
@@ -46,7 +49,9 @@ test.each([
   ['TLS_KEY_FILE', { TLS_CERT_FILE: NOT_PEM, TLS_KEY_FILE: 'missing.pem' }],
   ['TLS_CERT_FILE', { TLS_CERT_FILE: NOT_PEM, TLS_KEY_FILE: NOT_PEM }],
 ])('names %s as the fault in %j, without repeating a secret', (name, changes) => {
-  expect(() => read(changes)).toThrow(new RegExp(`^These settings need attention:\n  ${name}: .+$`));
+  expect(() => read(changes)).toThrow(
+    new RegExp(`^These settings need attention:\n  ${name}: .+$`),
+  );
   expect(() => read(changes)).not.toThrow('secret-password');
 });
 

@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { listenOnLoopback } from '../../src/demo/listenOnLoopback';
 
-export const newSigningKey = async () => ({ kid: randomUUID(), ...(await generateKeyPair('RS256')) });
+export const newSigningKey = async () => ({
+  kid: randomUUID(),
+  ...(await generateKeyPair('RS256')),
+});
 
 /** A directory at Entra ID's paths that signs any claims, for faults that a real one never makes. */
 export async function startScriptedDirectory() {
@@ -15,10 +18,14 @@ export async function startScriptedDirectory() {
 
   async function answer(path: string, body: string) {
     if (path.endsWith('/openid-configuration')) {
-      const endpoints = { authorization_endpoint: `${url}/authorize`, token_endpoint: `${url}/token` };
+      const endpoints = {
+        authorization_endpoint: `${url}/authorize`,
+        token_endpoint: `${url}/token`,
+      };
       return { issuer, jwks_uri: `${url}/keys`, ...endpoints };
     }
-    if (path === '/keys') return { keys: [{ ...(await exportJWK(state.key.publicKey)), kid: state.key.kid }] };
+    if (path === '/keys')
+      return { keys: [{ ...(await exportJWK(state.key.publicKey)), kid: state.key.kid }] };
     const form = Object.fromEntries(new URLSearchParams(body));
     state.lastRedemption = form;
     return { token_type: 'Bearer', access_token: 'unused', id_token: idTokens.get(form.code) };
@@ -33,8 +40,21 @@ export async function startScriptedDirectory() {
   /** The body of `POST /auth/session`, whose code buys a ranger's token with these changes. */
   async function approve(changes: JWTPayload = {}, { kid, privateKey } = state.key) {
     const [code, nonce, now] = [randomUUID(), randomUUID(), Math.floor(Date.now() / 1000)];
-    const standard = { iss: issuer, aud: clientId, sub: randomUUID(), iat: now, exp: now + 3600, nonce };
-    const person = { tid: tenantId, oid: randomUUID(), name: 'Test Ranger', employeeId: 'R1', roles: ['Ranger'] };
+    const standard = {
+      iss: issuer,
+      aud: clientId,
+      sub: randomUUID(),
+      iat: now,
+      exp: now + 3600,
+      nonce,
+    };
+    const person = {
+      tid: tenantId,
+      oid: randomUUID(),
+      name: 'Test Ranger',
+      employeeId: 'R1',
+      roles: ['Ranger'],
+    };
     const token = new SignJWT({ ...standard, ...person, ...changes });
     idTokens.set(code, await token.setProtectedHeader({ alg: 'RS256', kid }).sign(privateKey));
     return {

@@ -8,7 +8,11 @@ const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 export type Settings = Record<string, string | undefined>;
 
 /** Runs `field-notices` in a process of its own, with only these settings. */
-export function spawnCommand(args: string[], settings: Settings, program = ['--import', 'tsx', MAIN]) {
+export function spawnCommand(
+  args: string[],
+  settings: Settings,
+  program = ['--import', 'tsx', MAIN],
+) {
   const child = spawn(process.execPath, [...program, ...args], {
     env: { PATH: process.env.PATH, ...settings },
   });
@@ -18,7 +22,8 @@ export function spawnCommand(args: string[], settings: Settings, program = ['--i
   return { child, ended };
 }
 
-export const runCommand = (args: string[], settings: Settings) => spawnCommand(args, settings).ended;
+export const runCommand = (args: string[], settings: Settings) =>
+  spawnCommand(args, settings).ended;
 
 /** Starts `field-notices serve`, on a free port unless told otherwise, and waits until it is ready. */
 export async function startServe(settings: Settings, program?: string[]) {
