@@ -103,6 +103,20 @@ describe('an issued notice', () => {
     await expect(addPhoto(device, services, id)).rejects.toMatchObject({ code: 'tooManyPhotos' });
   });
 
+  test('Field failure 5: what is queued for upload is whole after the system empties the cache', async () => {
+    const { device, services, restart } = await readyPhone();
+    const { id } = await issueTestNotice(device, services);
+    await addClip(services, id);
+    device.disk.files.cache.clear();
+
+    const { evidence, files } = await restart();
+    const { photos, clips } = await evidence.overview(id);
+    expect([...photos, ...clips].map(({ uploadState }) => uploadState)).toEqual(['local', 'local']);
+    for (const item of [...photos, ...clips]) {
+      expect(await device.evidence.sha256(await files.read(evidencePath(item)))).toBe(item.sha256);
+    }
+  });
+
   test("Field failure 10: all evidence opens after the app's folder moves", async () => {
     const { device, services, restart } = await readyPhone();
     const { id } = await issueTestNotice(device, services);
