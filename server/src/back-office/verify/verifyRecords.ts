@@ -2,10 +2,8 @@ import pMap from 'p-map';
 import { FILES_AT_ONCE, readEvidence } from '../readEvidence';
 import { filesOf, walkNotices, type Archive, type HeldNotice } from '../walkNotices';
 
-export const FINDING_KINDS = ['damaged', 'notUploaded', 'flagged', 'undelivered'] as const;
-
 export interface Finding {
-  kind: (typeof FINDING_KINDS)[number];
+  kind: 'damaged' | 'notUploaded' | 'flagged' | 'undelivered';
   noticeNumber: string;
   detail: string;
 }
