@@ -1,4 +1,4 @@
-import type { Reply } from '@field-notices/domain';
+import type { Reply, Stamp } from '@field-notices/domain';
 import {
   isAxiosError,
   type AxiosInstance,
@@ -6,6 +6,7 @@ import {
   type AxiosResponse,
 } from 'axios';
 import type { z } from 'zod';
+import type { Clock } from '../device/ports';
 import { ApiFailure, failureFrom } from './ApiFailure';
 
 /** Android's HTTP client would otherwise wait for ever. */
@@ -24,9 +25,13 @@ export interface Transport {
   call<T extends Reply>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T>;
 }
 
+/** Hears each of our replies before its caller does, with the device's time when it was asked for. */
+export type ReplyListener = (reply: Reply, askedAt: Stamp) => Promise<void>;
+
 export function createTransport(
   http: AxiosInstance,
-  onReply: (reply: Reply) => Promise<void>,
+  clock: Clock,
+  onReply: ReplyListener,
 ): Transport {
   async function send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     try {
@@ -41,10 +46,11 @@ export function createTransport(
     schema: z.ZodType<T>,
     request: AxiosRequestConfig,
   ): Promise<T> {
+    const askedAt = clock.now();
     const { status, data } = await send(request);
     const reply = status < 300 ? schema.safeParse(data).data : undefined;
     if (!reply) throw failureFrom(status, data);
-    await onReply(reply);
+    await onReply(reply, askedAt);
     return reply;
   }
 

@@ -7,6 +7,7 @@ export type Topic =
   | 'reference'
   | 'preferences'
   | 'session'
+  | 'download'
   | 'sync';
 
 /** Tells screens and the sync what kind of thing was just written. */

@@ -1,4 +1,10 @@
-import { officerOf, type FieldEvent, type User, type Withdrawal } from '@field-notices/domain';
+import {
+  officerOf,
+  type FieldEvent,
+  type Stamp,
+  type User,
+  type Withdrawal,
+} from '@field-notices/domain';
 import type { Sql } from '../database/openDatabase';
 import type { CoreHardware } from '../device/ports';
 import { enqueue } from '../sync/outboxRows';
@@ -14,7 +20,7 @@ export async function appendEvent(
   { clock, newId }: Pick<CoreHardware, 'clock' | 'newId'>,
   user: User,
   noticeId: string,
-  details: Details<FieldEvent | Withdrawal>,
+  details: Details<FieldEvent | Withdrawal> & { at?: Stamp },
 ): Promise<void> {
   const id = newId();
   await insertEvents(sql, [

@@ -58,10 +58,17 @@ export const insertEvents = (sql: Sql, events: AuditEvent[]): Promise<void> =>
     JSON.stringify(events),
   );
 
+/** A second withdrawal can only have come from the server, and is then the one that stands. */
 export async function eventsOf(sql: Sql, noticeId: string): Promise<AuditEvent[]> {
   const rows = await sql.all<{ body: string }>(
-    'SELECT body FROM events WHERE notice_id = ? ORDER BY seq',
+    `SELECT body FROM events WHERE notice_id = ?1 AND (action <> 'withdrawn' OR seq =
+       (SELECT max(seq) FROM events WHERE notice_id = ?1 AND action = 'withdrawn'))
+     ORDER BY seq`,
     noticeId,
   );
   return rows.map(({ body }) => JSON.parse(body) as AuditEvent);
 }
+
+/** Keeps the server's id for a notice or a piece of evidence. */
+export const saveReceipt = (sql: Sql, itemId: string, remoteId: string): Promise<void> =>
+  sql.run('INSERT OR REPLACE INTO receipts VALUES (?, ?)', itemId, remoteId);

@@ -11,7 +11,7 @@ export const saveBlock = (
   { id, deviceId, prefix, start, end }: NumberBlock,
 ): Promise<void> =>
   sql.run(
-    'INSERT OR IGNORE INTO number_blocks VALUES (?, ?, ?, ?, ?, ?)',
+    'INSERT OR IGNORE INTO number_blocks VALUES (?, ?, ?, ?, ?, ?, 0)',
     id,
     deviceId,
     prefix,
@@ -20,13 +20,23 @@ export const saveBlock = (
     start,
   );
 
-export async function numbersLeft(sql: Sql): Promise<number> {
+export async function numbersLeft(sql: Sql, { countStale = true } = {}): Promise<number> {
   const row = await sql.first<{ remaining: number }>(
-    `SELECT total(end_serial - next_free + 1) AS remaining ${OPEN_BLOCKS}`,
+    `SELECT total(end_serial - next_free + 1) AS remaining ${OPEN_BLOCKS} AND stale <= ?`,
     await findInstallationId(sql),
+    Number(countStale),
   );
   return row?.remaining ?? 0;
 }
+
+/** A restored server skips past these numbers, so they stay in use until new ones have arrived. */
+export const markBlocksStale = (sql: Sql): Promise<void> =>
+  sql.run('UPDATE number_blocks SET stale = 1');
+
+export const closeStaleBlocks = (sql: Sql): Promise<void> =>
+  sql.run(
+    'UPDATE number_blocks SET next_free = end_serial + 1 WHERE stale AND next_free <= end_serial',
+  );
 
 /** Call inside the transaction that uses the number. */
 export async function takeNumber(sql: Sql): Promise<{ noticeNumber: string; deviceId: string }> {

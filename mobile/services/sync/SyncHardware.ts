@@ -1,4 +1,5 @@
 import type { AuthConfig, SessionRequest } from '@field-notices/domain';
+import type { AxiosInstance } from 'axios';
 
 /** Storage that never leaves this device. Any call may reject while the phone is locked. */
 export interface SecureStore {
@@ -24,6 +25,8 @@ export interface Signals {
 }
 
 export interface SyncHardware {
+  /** Its `baseURL` is the API's address. */
+  http: AxiosInstance;
   secureStore: SecureStore;
   directory: Directory;
   signals: Signals;

@@ -1,5 +1,5 @@
 export const DELIVERY_SCHEMA = `
-  -- What is left to send, in order. A row is deleted when its receipt arrives.
+  -- What is left to send, in order. A row moves to delivered when its receipt arrives.
   CREATE TABLE outbox (
     seq INTEGER PRIMARY KEY AUTOINCREMENT,
     kind TEXT NOT NULL,
@@ -7,10 +7,24 @@ export const DELIVERY_SCHEMA = `
     notice_id TEXT NOT NULL,
     state TEXT NOT NULL DEFAULT 'waiting',
     attempts INTEGER NOT NULL DEFAULT 0,
-    last_error TEXT
+    last_error TEXT,
+    failed_ms INTEGER NOT NULL DEFAULT 0,
+    wait_ms INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX outbox_by_notice ON outbox (notice_id);
+  CREATE INDEX outbox_in_order ON outbox (kind = 'evidence', seq);
+
+  -- What this phone has sent, and must send again if the server is restored from a backup.
+  CREATE TABLE delivered (
+    seq INTEGER PRIMARY KEY,
+    kind TEXT NOT NULL,
+    item_id TEXT NOT NULL,
+    notice_id TEXT NOT NULL
+  );
 
   -- The server's id for a notice or a piece of evidence.
   CREATE TABLE receipts (item_id TEXT PRIMARY KEY, remote_id TEXT NOT NULL) WITHOUT ROWID;
+
+  -- How far each user of this phone has followed the server's notices.
+  CREATE TABLE notice_feeds (user_id TEXT PRIMARY KEY, feed TEXT NOT NULL) WITHOUT ROWID;
 `;

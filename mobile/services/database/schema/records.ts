@@ -20,7 +20,9 @@ export const RECORDS_SCHEMA = `
     prefix TEXT NOT NULL,
     start_serial INTEGER NOT NULL,
     end_serial INTEGER NOT NULL,
-    next_free INTEGER NOT NULL
+    next_free INTEGER NOT NULL,
+    -- Given out before the server was restored, so it may not know of this block.
+    stale INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX number_blocks_open ON number_blocks (device_id) WHERE next_free <= end_serial;
 
@@ -48,6 +50,7 @@ export const RECORDS_SCHEMA = `
     notice_seq INTEGER NOT NULL,
     PRIMARY KEY (token, notice_seq)
   ) WITHOUT ROWID;
+  CREATE INDEX notice_tokens_by_notice ON notice_tokens (notice_seq, token);
 
   CREATE TABLE events (
     seq INTEGER PRIMARY KEY,
