@@ -5,7 +5,7 @@ import { create, type Font } from 'fontkit';
 import { format } from 'prettier';
 import subsetFont from 'subset-font';
 
-const OUTPUT = new URL('../domain/src/printing/font/inclusiveSans.json', import.meta.url);
+const OUTPUT = new URL('../domain/src/printing/font/inclusiveSans.ts', import.meta.url);
 /** European and Vietnamese letters, and ordinary punctuation. Other scripts use the phone's fonts. */
 const WANTED = /[ -~\u00a0-\u00ac\u00ae-\u017f\u01a0\u01a1\u01af\u01b0\u1ea0-\u1ef9–—‘’“”•…€]/;
 
@@ -26,7 +26,11 @@ async function cut(style: string): Promise<object> {
 
 async function main(): Promise<void> {
   const faces = { regular: await cut('500Medium'), bold: await cut('700Bold') };
-  await writeFile(OUTPUT, await format(JSON.stringify(faces), { parser: 'json', printWidth: 100 }));
+  const source = `// Made by scripts/notice-font.ts. See OFL.txt.\nexport default ${JSON.stringify(faces)}`;
+  await writeFile(
+    OUTPUT,
+    await format(source, { parser: 'typescript', printWidth: 100, singleQuote: true }),
+  );
 }
 
 void main();

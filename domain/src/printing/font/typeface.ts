@@ -1,4 +1,4 @@
-import faces from './inclusiveSans.json';
+import faces from './inclusiveSans';
 
 export type Weight = keyof typeof faces;
 
