@@ -9,6 +9,9 @@ export const matches = (page: Page) =>
   page.getByRole('group', { name: 'Matches' }).getByRole('button');
 export const offences = (page: Page) =>
   page.getByRole('group', { name: 'Offences' }).getByRole('button');
+/** One of Home's three tiles. */
+export const tile = (page: Page, category: CategoryName) =>
+  button(page, `New ${category.toLowerCase()} notice`);
 /** A line of Review. */
 export const reviewed = (page: Page, label: string, value: string) =>
   button(page, `${label}: ${value}. Edit`);

@@ -50,6 +50,7 @@ export async function readyPhone({ numbers = 50 } = {}): Promise<ReadyPhone> {
   await services.database.write([], async (sql) => {
     const deviceId = (await findInstallationId(sql)) ?? randomUUID();
     await setInstallationId(sql, deviceId);
+    device.sync.secureStore.values.set('installationId', deviceId);
     await saveBlock(sql, { id: randomUUID(), deviceId, prefix: 'KC', start: 1, end: numbers });
     await saveClockReading(sql, device.clock, device.clock.now());
   });

@@ -1,0 +1,164 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform, Text } from 'react-native';
+import { StackFrame } from '@/app/StackFrame';
+import { recordingScreens } from '@/component/recording/screens';
+import { LocalQueries } from '@/context/LocalQueries';
+import { ServicesContext } from '@/context/ServicesContext';
+import { keyed, referencePage } from '../../../testing/data/referencePage';
+import { fillTestDraft, issueTestNotice } from '../../../testing/recording/issueTestNotice';
+import { TEST_OFFENCES, readyPhone } from '../../../testing/recording/readyPhone';
+
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+
+const HERE = { latitude: -37.8, longitude: 145, accuracyMetres: 6 };
+const Elsewhere = ({ route }) => <Text>At {route.name}</Text>;
+const SCREENS = { Tabs: Elsewhere, Evidence: Elsewhere, Print: Elsewhere, ...recordingScreens };
+
+let device, services, restart;
+beforeEach(async () => {
+  ({ device, services, restart } = await readyPhone({ numbers: 1 }));
+});
+
+function open(name, draftId?) {
+  const routes = [{ name: 'Tabs' }, { name, params: { draftId } }];
+  render(
+    <ServicesContext value={services}>
+      <LocalQueries>
+        <StackFrame screens={SCREENS} initialState={{ routes }} />
+      </LocalQueries>
+    </ServicesContext>,
+  );
+  return draftId;
+}
+
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const saved = async (id) => (await services.drafts.get(id)).fields;
+const expectSaved = (id, fields) =>
+  waitFor(async () => expect(await saved(id)).toMatchObject(fields));
+const openFresh = async () => open('Details', (await services.startDraft.blank('vehicle')).id);
+const personDraft = () => fillTestDraft(device, services, { category: 'person' });
+const changeOffence = (change) =>
+  services.reference.applyPage(
+    referencePage({ offences: keyed([{ ...TEST_OFFENCES[2], ...change }], 3) }),
+  );
+
+test('the picker chooses the category', async () => {
+  open('Category');
+  fireEvent(await screen.findByLabelText('Category'), 'valueChange', 'animal');
+  await press('Next');
+  await screen.findByText('Animal details');
+  expect(await services.startDraft.lastCategory()).toBe('animal');
+});
+
+describe('the place', () => {
+  beforeEach(() => {
+    device.recording.location.addressAt = async () => '3 Geocoded Street';
+  });
+
+  test('comes from the geocoder', async () => {
+    device.recording.location.moveTo(HERE);
+    await expectSaved(await openFresh(), { ...HERE, address: '3 Geocoded Street' });
+    expect(screen.getByText('GPS ±6 m')).toBeOnTheScreen();
+  });
+
+  test('is only suggested by a fix that comes after typing', async () => {
+    const id = await openFresh();
+    await type('Street address', 'Library car park');
+    await act(async () => device.recording.location.moveTo(HERE));
+    await screen.findByRole('button', { name: '3 Geocoded Street' });
+    await expectSaved(id, { ...HERE, address: 'Library car park' });
+  });
+
+  test('Field failure 21: is not filled in where a draft with no fix is resumed', async () => {
+    const id = await personDraft();
+    const before = await saved(id);
+    services = await restart();
+    device.recording.location.moveTo(HERE);
+    open('Details', id);
+    await press('Next');
+    await screen.findByText('At Evidence');
+    expect(await saved(id)).toEqual(before);
+  });
+});
+
+test('the native picker sets the time first seen, and keeps the day', async () => {
+  const id = await openFresh();
+  const day = new Date((await saved(id)).occurredAt);
+  await press(/Overstay/);
+  await press('First seen, Time: Not recorded');
+  await act(async () =>
+    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2001, 1, 1, 0, 0, 30)),
+  );
+  if (Platform.OS === 'ios') await press('Done');
+  await waitFor(async () =>
+    expect(Date.parse((await saved(id)).subject.firstSeenAt)).toBe(day.setHours(0, 0, 0, 0)),
+  );
+  expect(screen.getAllByText(/^Parked for/)).not.toEqual([]);
+});
+
+test('a draft that cannot be saved says so, goes no further, and loses nothing', async () => {
+  const id = open('Details', await personDraft());
+  device.disk.beforeStep = (step) => {
+    if (step.startsWith('UPDATE drafts')) throw new Error('database or disk is full');
+  };
+  await type('Name', 'Jo Typed');
+  await screen.findByText(/This draft is not saved/);
+  await press('Next');
+  await press('Back');
+  await press('Stay');
+  expect(screen.queryByText('At Evidence')).toBeNull();
+
+  device.disk.beforeStep = () => undefined;
+  await press('Next');
+  await screen.findByText('At Evidence');
+  expect((await saved(id)).subject.fullName).toBe('Jo Typed');
+});
+
+test('a draft whose offence has been retired says so', async () => {
+  const id = await personDraft();
+  await changeOffence({ active: false });
+  open('Details', id);
+  expect(await screen.findByText(/^P1: This offence has been retired/)).toBeOnTheScreen();
+});
+
+test('Acceptance 7: with no numbers, Issue says so and the draft stays', async () => {
+  await issueTestNotice(device, services);
+  const id = open('Review', await personDraft());
+  await press('Issue');
+  await screen.findByText('No notice numbers available – connect to refresh');
+  expect(await services.drafts.list()).toMatchObject([{ id }]);
+});
+
+test('Review left open past midnight shows the new due date before it issues', async () => {
+  device.clock.set('2099-02-28T23:00:00.000+11:00');
+  const id = open('Review', await personDraft());
+  await screen.findByText('28 March 2099');
+  device.clock.advance(2 * 3_600_000);
+  await press('Issue');
+  await screen.findByText('29 March 2099');
+  await screen.findByText(/have just changed/);
+  await press('Issue');
+  await screen.findByText('At Print');
+  expect((await services.notices.get(id)).notice.dueDate).toBe('2099-03-29');
+});
+
+test('Field failure 11: Review says how to correct a clock that has reset', async () => {
+  const id = await personDraft();
+  device.clock.set('1970-01-01T10:00:00.000+10:00');
+  open('Review', id);
+  await screen.findByText(/set the date and time to automatic/);
+  await press('Issue');
+  await screen.findByText(/The draft is kept/);
+  expect(await services.notices.get(id)).toBeNull();
+});
+
+test.each(['Details', 'Review'])(
+  '%s of a notice that is now issued gives way to Print',
+  async (step) => {
+    open(step, (await issueTestNotice(device, services)).id);
+    expect(await screen.findByText('At Print')).toBeOnTheScreen();
+  },
+);
