@@ -14,7 +14,7 @@ export interface FakeSyncOptions {
   /** Share one between phones. By default a phone gets its own, which keeps the phone's time. */
   server?: StandInApi;
   /** A real server and its directory, in place of the stand-in. */
-  realServer?: { url: string; directory: Directory; adapter?: AxiosAdapter };
+  realServer?: { adapter: AxiosAdapter; directory: Directory };
 }
 
 export interface FakeSyncHardware extends SyncHardware {
@@ -35,9 +35,7 @@ export function fakeSyncHardware({
   realServer,
   server = sampleCouncil(() => epochOf(clock.now())),
 }: FakeSyncOptions & { clock: TestClock }): FakeSyncHardware {
-  const link = createFaultyLink(
-    realServer ? (realServer.adapter ?? axios.getAdapter('http')) : server.link.adapter,
-  );
+  const link = createFaultyLink((realServer ?? server.link).adapter);
   const signals = new FakeSignals(clock);
   let online = true;
   link.addRule(() => (online ? undefined : { kind: 'dropped' }));
@@ -56,7 +54,7 @@ export function fakeSyncHardware({
   };
 
   const hardware: FakeSyncHardware = {
-    http: axios.create({ baseURL: realServer?.url, adapter: link.adapter, proxy: false }),
+    http: axios.create({ adapter: link.adapter, proxy: false }),
     secureStore: new MemorySecureStore(),
     directory: realServer?.directory ?? standInDirectory,
     signals,
