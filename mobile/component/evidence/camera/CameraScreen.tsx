@@ -10,6 +10,7 @@ import { Banner } from '@/component/common/Banner';
 import { CameraNeeded } from '../CameraNeeded';
 import { countHeld } from '../countHeld';
 import { DarkButton } from '../DarkButton';
+import { labelsTaken } from '../labelsTaken';
 import { LimitCount } from '../LimitCount';
 import { UnsavedBanner } from '../UnsavedBanner';
 import { useEvidenceOverview } from '../useEvidenceOverview';
@@ -43,10 +44,8 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
 
   if (!overview) return <View className="flex-1 bg-ink" />;
 
-  const { category, issued, photos, unsaved } = overview;
-  const taken = [...photos, ...unsaved]
-    .filter(({ kind }) => kind === 'photo')
-    .map(({ label }) => label);
+  const { category, issued, unsaved } = overview;
+  const taken = labelsTaken(overview);
   const suggested = issued ? null : nextShot(category, taken);
   const label = chosen === undefined ? suggested : chosen;
   const full = countHeld(overview, 'photo') >= EVIDENCE_LIMITS.photo;

@@ -5,6 +5,7 @@ import { useAppNavigation } from '@/app/useAppNavigation';
 import { Tappable } from '@/component/common/Tappable';
 import { Txt } from '@/component/common/Txt';
 import type { EvidenceOverview } from '@/services/evidence/evidenceOverview';
+import { cappedType } from './cappedType';
 import { LastPhoto } from './LastPhoto';
 
 interface Props {
@@ -41,7 +42,7 @@ export function ShutterRow({ noticeId, overview, canShoot, onShoot }: Props): Re
           }
           className="min-h-13 min-w-24 max-w-full items-center justify-center rounded-[26px] bg-highlight px-2"
         >
-          <Txt variant="strong" maxFontSizeMultiplier={1.3}>
+          <Txt variant="strong" {...cappedType(16)}>
             {t(toReview ? 'evidence.review' : 'common.done')}
           </Txt>
         </Tappable>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Txt } from '@/component/common/Txt';
 import { DarkButton } from '../DarkButton';
+import { cappedType } from './cappedType';
 
 /** Shares of the lens's range, which each platform maps in its own way, so none is named. */
 const ZOOMS = [0, 0.2, 0.35, 0.5];
@@ -66,7 +67,7 @@ export function Viewfinder({
               variant="label"
               tone="page"
               aria-live="polite"
-              maxFontSizeMultiplier={1.4}
+              {...cappedType(14)}
               className="text-center"
             >
               {prompt}

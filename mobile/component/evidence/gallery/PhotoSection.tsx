@@ -8,6 +8,7 @@ import { Section } from '@/component/common/Section';
 import { Txt } from '@/component/common/Txt';
 import type { EvidenceOverview } from '@/services/evidence/evidenceOverview';
 import { countHeld } from '../countHeld';
+import { labelsTaken } from '../labelsTaken';
 import { LimitCount } from '../LimitCount';
 import { PhotoGrid } from './PhotoGrid';
 
@@ -18,10 +19,10 @@ interface Props {
 
 export function PhotoSection({ overview, onShot }: Props): ReactElement {
   const { t } = useTranslation();
-  const { category, issued, photos, unsaved } = overview;
+  const { category, issued, photos } = overview;
   const held = countHeld(overview, 'photo');
   const full = held >= EVIDENCE_LIMITS.photo;
-  const taken = [...photos, ...unsaved].map(({ label }) => label);
+  const taken = labelsTaken(overview);
   const suggested = SUGGESTED_SHOTS[category].filter((shot) => !taken.includes(shot));
 
   return (
@@ -34,7 +35,7 @@ export function PhotoSection({ overview, onShot }: Props): ReactElement {
         />
       )}
       <PhotoGrid overview={overview} removable={!issued} />
-      {held > 0 && !issued && <Txt variant="small">{t('evidence.removeHint')}</Txt>}
+      {photos.length > 0 && !issued && <Txt variant="small">{t('evidence.removeHint')}</Txt>}
       {full && <Txt variant="label">{t('evidence.problems.tooManyPhotos')}</Txt>}
       {!full && !issued && suggested.length > 0 && (
         <>

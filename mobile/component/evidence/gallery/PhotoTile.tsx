@@ -1,7 +1,7 @@
 import type { ShotLabel } from '@field-notices/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colours } from '@/component/common/colours';
 import { Icon } from '@/component/common/Icon';
 import { Tappable } from '@/component/common/Tappable';
@@ -30,12 +30,17 @@ export function PhotoTile({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const name = t('evidence.photoNumber', { number });
   const shot = label && t(`evidence.shots.${label}`);
   const waiting = problem ?? t(saving ? 'evidence.saving' : 'common.loading');
 
   return (
-    <View className="w-1/3 gap-1 p-1 sm:w-1/4">
+    // Wider under large text, so that its label does not break in the middle of a word.
+    <View
+      className="w-1/3 min-w-[6rem] gap-1 p-1 sm:w-1/4"
+      style={fontScale > 1 && { minWidth: 96 * fontScale }}
+    >
       <Tappable
         aria-label={[name, shot, !uri && waiting].filter(Boolean).join(', ')}
         // One that can't be shown can still be removed.
