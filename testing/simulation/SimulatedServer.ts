@@ -32,12 +32,14 @@ export class SimulatedServer {
     }));
   }
 
-  async expireSession(deviceId: string | null): Promise<void> {
-    await this.restarting;
-    await this.demo.database.query(
-      `update sessions set expires_at = now() - interval '1 minute' where device_id = $1`,
-      [deviceId],
-    );
+  /** Takes its turn between restarts. */
+  expireSession(deviceId: string | null): Promise<void> {
+    return (this.restarting = this.restarting.then(async () => {
+      await this.demo.database.query(
+        `update sessions set expires_at = now() - interval '1 minute' where device_id = $1`,
+        [deviceId],
+      );
+    }));
   }
 
   /** How many messages the back office has yet to accept. */
