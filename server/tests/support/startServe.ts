@@ -1,9 +1,34 @@
+import { build } from 'esbuild';
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+
+/** The command as one file, which starts several times sooner. It sits as deep as `MAIN` does. */
+export async function bundleCommand() {
+  const folder = fileURLToPath(
+    new URL(`../../node_modules/.test-${randomUUID()}`, import.meta.url),
+  );
+  const outfile = `${folder}/main.mjs`;
+  await build({
+    entryPoints: [MAIN],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    keepNames: true,
+    external: ['@electric-sql/pglite'],
+    banner: {
+      js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,
+    },
+    logLevel: 'error',
+  });
+  return { program: [outfile], remove: () => rm(folder, { recursive: true }) };
+}
 
 export type Settings = Record<string, string | undefined>;
 
@@ -22,8 +47,8 @@ export function spawnCommand(
   return { child, ended };
 }
 
-export const runCommand = (args: string[], settings: Settings) =>
-  spawnCommand(args, settings).ended;
+export const runCommand = (args: string[], settings: Settings, program?: string[]) =>
+  spawnCommand(args, settings, program).ended;
 
 /** Starts `field-notices serve`, on a free port unless told otherwise, and waits until it is ready. */
 export async function startServe(settings: Settings, program?: string[]) {
