@@ -5,7 +5,7 @@ import type { Database, Prepared, Queries } from './Database';
 import { migrationsFolder } from './migrationsFolder';
 
 const POOL_SIZE = 16;
-const CONNECT_TIMEOUT_MS = 10_000;
+const CONNECT_TIMEOUT_MS = 30_000;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
