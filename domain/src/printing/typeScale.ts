@@ -29,7 +29,7 @@ export const TYPE_SCALES: Record<Paper, TypeScale> = {
     amount: 36,
     figure: 20,
     space: 8,
-    labelWidth: 62,
+    labelWidth: 64,
     qrSide: 96,
   },
   '80mm': {

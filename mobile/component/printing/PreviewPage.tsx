@@ -5,12 +5,13 @@ import type { PrintView } from '@/services/printing/createPrinting';
 import { Button } from '../common/Button';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { Screen } from '../common/Screen';
-import { NextSteps } from './NextSteps';
+import { FollowOnActions } from '../recording/FollowOnActions';
 import { NoticePreview } from './NoticePreview';
 import { NoticeSummary } from './NoticeSummary';
 import { Outcome } from './Outcome';
 import { PaperChoice } from './PaperChoice';
 import { PaymentCodeDialog } from './PaymentCodeDialog';
+import { PhotoInPlace } from './PhotoInPlace';
 import { PrintFailure } from './PrintFailure';
 import { SkipDialog } from './SkipDialog';
 import { usePrint } from './usePrint';
@@ -40,20 +41,22 @@ export function PreviewPage({ header, view, reprinting, onLeave }: Props): React
       disabled={!printout}
       busy={actions.busy === 'print'}
       onPress={() => actions.print()}
-      className={finished ? 'grow' : 'grow-[3]'}
+      className={finished ? 'grow basis-32 !px-2' : 'grow-[3]'}
     />
   );
   const leave = (
     <Button
-      variant={finished ? 'primary' : 'secondary'}
+      // After a vehicle, the black pill is Next vehicle.
+      variant={finished && notice.category !== 'vehicle' ? 'primary' : 'secondary'}
       label={t(outstanding ? 'printing.skip' : 'common.done')}
       onPress={outstanding ? () => setDialog('skip') : onLeave}
-      className={finished ? 'grow-[3]' : 'grow'}
+      className={finished ? 'grow basis-32 !px-2' : 'grow'}
     />
   );
   const footer = (
     <>
       <PrintFailure actions={actions} offerAnotherPrinter={view.printer !== null} />
+      {finished && !withdrawal && <FollowOnActions noticeId={notice.id} />}
       <View className="flex-row flex-wrap gap-2">
         {finished ? print : leave}
         {finished ? leave : print}
@@ -65,7 +68,7 @@ export function PreviewPage({ header, view, reprinting, onLeave }: Props): React
     <Screen header={header} footer={footer}>
       <NoticeSummary notice={notice} payable={!withdrawal} />
       <Outcome view={view} />
-      {!outstanding && !withdrawal && <NextSteps view={view} />}
+      {view.service?.method === 'attached' && !withdrawal && <PhotoInPlace noticeId={notice.id} />}
       {printout && (
         <>
           <View className="flex-row flex-wrap gap-2">

@@ -62,8 +62,7 @@ export function createServing(core: Core): Serving {
         if (!question) return;
         await dropQuestion(sql, user, noticeId);
         // Dated when it went to the printer, as the answer may come much later.
-        const printed = { action: 'printed', at: question.sentAt } as const;
-        await appendEvent(sql, core, user, noticeId, printed);
+        await appendEvent(sql, core, user, noticeId, { action: 'printed', at: question.sentAt });
         if (service && question.asksService) await serve(sql, user, noticeId, service);
       }),
 
