@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import { REFERENCE_LISTS, referencePageSchema, referenceQuerySchema } from '@field-notices/domain';
 import type { FastifyReply } from 'fastify';
 import type { ApiRoutes } from '../api/ApiRoutes';
@@ -9,6 +10,12 @@ import { readChanges } from './readChanges';
 export const referenceRoutes: ApiRoutes = async (app, context) => {
   const { database, orgId } = context;
   await app.register(uploadRoute, context);
+  // A first download often runs on mobile data. Even the fastest level saves most of it.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1, chunkSize: 256 * 1024 },
+    globalDecompression: false,
+  });
 
   app.get(
     '/reference',

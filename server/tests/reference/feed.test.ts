@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { gunzipSync } from 'node:zlib';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import type { Database } from '../../src/database/Database';
 import { replaceList } from '../../src/reference/replaceList';
@@ -55,6 +56,15 @@ test('a first page carries the organisation, the rows and what remains', async (
     remaining: null,
     hasMore: false,
   });
+});
+
+test('a page is compressed for a phone that accepts it', async () => {
+  await load('vehicles', vehicles(1000));
+  const headers = { ...council.ranger.headers, 'accept-encoding': 'gzip' };
+  const { rawPayload } = await council.app.inject({ url: '/reference', headers });
+  const page = gunzipSync(rawPayload);
+  expect(JSON.parse(page.toString()).vehicles).toHaveLength(1000);
+  expect(rawPayload.length).toBeLessThan(page.length / 4);
 });
 
 test('only differences are sent again, and a changed row keeps its key', async () => {
