@@ -50,12 +50,11 @@ export interface EvidenceServices {
 export async function createEvidenceServices(
   core: Core,
   hardware: EvidenceHardware,
-  sync: SyncServices,
+  { api }: SyncServices,
 ): Promise<EvidenceServices> {
   const { database, viewer, files, changes } = core;
   const queue = createCaptureQueue(core, hardware);
-  const download: Download = (noticeId, id) =>
-    (sync as { api: { downloadEvidence: Download } }).api.downloadEvidence(noticeId, id);
+  const download: Download = (noticeId, id) => api.downloadEvidence(noticeId, id);
 
   const evidence: EvidenceService = {
     overview: async (noticeId) => evidenceOverview(database, queue, viewer.user(), noticeId),
