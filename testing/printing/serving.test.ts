@@ -1,6 +1,7 @@
 import { epochOf } from '@field-notices/domain';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { WithdrawalUnconfirmed } from '@/services/printing/createPrinting';
+import { TEST_ORGANISATION, referencePage } from '../data/referencePage';
 import { createTestDevice } from '../device/createTestDevice';
 import { issueTestNotice } from '../recording/issueTestNotice';
 import { ACCOUNTS } from '../stand-in/sampleCouncil';
@@ -105,4 +106,14 @@ test('a colleague is not reminded of a notice, and cannot print it', async () =>
   services.viewer.set({ ...ACCOUNTS.ranger });
   expect([await reminders(), await view()]).toEqual([0, null]);
   await expect(services.printing.print(id)).rejects.toMatchObject({ code: 'notFound' });
+});
+
+test('a reprint keeps the wording that the notice was issued with', async () => {
+  const { html } = (await view()).printout;
+  const organisation = { ...TEST_ORGANISATION, reviewWording: 'Newer wording' };
+  await services.reference.applyPage(referencePage({ organisation }));
+  const later = await issueTestNotice(device, services, { category: 'person' });
+
+  expect((await services.printing.view(later.id)).printout.html).toContain('Newer wording');
+  expect((await view()).printout.html).toBe(html);
 });
