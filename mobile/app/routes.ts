@@ -2,10 +2,11 @@ import type { ShotLabel } from '@field-notices/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
+import type { NoticeFilter } from '@/services/notices/noticeList';
 
 export type TabRoutes = {
   Home: undefined;
-  Notices: undefined;
+  Notices: NoticeFilter | undefined;
   Settings: undefined;
 };
 

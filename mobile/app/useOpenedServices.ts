@@ -14,8 +14,12 @@ export function useOpenedServices(open: () => Promise<Services>): Services | nul
   useEffect(() => {
     if (!services) return;
     const stopFollowing = followSession(services);
+    const stopSyncing = services.sync.start();
     setFollowed(services);
-    return stopFollowing;
+    return () => {
+      stopSyncing();
+      stopFollowing();
+    };
   }, [services]);
 
   return followed;

@@ -1,17 +1,21 @@
-import type { User } from '@field-notices/domain';
 import { create } from 'zustand';
 import type { Services } from '@/app/createServices';
+import { SIGNED_OUT, type SessionState } from '@/services/session/sessionRows';
 
-interface SessionState {
-  user: User | null;
+interface Session extends SessionState {
+  hasCouncilData: boolean;
 }
 
 /** The services' session, where React can watch it. */
-export const useSessionStore = create<SessionState>(() => ({ user: null }));
+export const useSessionStore = create<Session>(() => ({ ...SIGNED_OUT, hasCouncilData: false }));
 
 /** Returns the function that stops following. */
-export function followSession({ changes, viewer }: Services): () => void {
-  const copy = (): void => useSessionStore.setState({ user: viewer.current() });
+export function followSession({ changes, session, referenceDownload }: Services): () => void {
+  const copy = (): void =>
+    useSessionStore.setState({
+      ...session.state(),
+      hasCouncilData: referenceDownload.progress().ready,
+    });
   copy();
   return changes.subscribe(copy);
 }

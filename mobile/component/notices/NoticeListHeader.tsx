@@ -1,0 +1,93 @@
+import { TEXT_LIMITS } from '@field-notices/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { NoticeFilter } from '@/services/notices/noticeList';
+import { ChoiceChip } from '../common/ChoiceChip';
+import { IconButton } from '../common/IconButton';
+import { PillField } from '../common/PillField';
+import { COLUMN } from '../common/Screen';
+import { Txt } from '../common/Txt';
+
+interface Props {
+  filter: NoticeFilter;
+  onChange: (filter: NoticeFilter) => void;
+  counts?: Partial<Record<NonNullable<NoticeFilter['syncState']>, number>>;
+  seesEveryone: boolean;
+}
+
+export function NoticeListHeader({ filter, onChange, counts, seesEveryone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+
+  const toggle = (key: 'status' | 'syncState', value: string, label: string): ReactElement => (
+    <ChoiceChip
+      key={value}
+      role="checkbox"
+      label={label}
+      selected={filter[key] === value}
+      onPress={() => onChange({ ...filter, [key]: filter[key] === value ? undefined : value })}
+    />
+  );
+
+  return (
+    <View
+      className="bg-charcoal"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {focused && <StatusBar style="light" />}
+      <View className={`gap-3 py-3 ${COLUMN}`}>
+        <View className="gap-3 px-4">
+          <Txt role="heading" variant="title" tone="page" className="text-center">
+            {t(seesEveryone ? 'notices.everyone' : 'notices.mine')}
+          </Txt>
+          <PillField
+            hideLabel
+            label={t('notices.search')}
+            placeholder={t('notices.searchHint')}
+            icon="magnify"
+            value={filter.search ?? ''}
+            onChangeText={(search) => onChange({ ...filter, search })}
+            maxLength={TEXT_LIMITS.short}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            trailing={
+              filter.search ? (
+                <IconButton
+                  icon="close"
+                  label={t('notices.clearSearch')}
+                  onPress={() => onChange({ ...filter, search: '' })}
+                />
+              ) : null
+            }
+          />
+        </View>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+        >
+          <View role="group" aria-label={t('notices.filters')} className="flex-row gap-2 px-4">
+            {(['pending', 'failed', 'synced'] as const).map((state) => {
+              const [label, count] = [t(`notices.syncState.${state}`), counts?.[state]];
+              return toggle(
+                'syncState',
+                state,
+                count ? t('notices.withCount', { label, count }) : label,
+              );
+            })}
+            <View className="my-2 w-px bg-muted" />
+            {(['issued', 'withdrawn'] as const).map((status) =>
+              toggle('status', status, t(`notices.status.${status}`)),
+            )}
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}

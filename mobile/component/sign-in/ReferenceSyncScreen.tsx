@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Screen } from '../common/Screen';
+import { Txt } from '../common/Txt';
+import { WritingAnimation } from '../common/WritingAnimation';
+import { DownloadBars } from './DownloadBars';
+import { SessionBanner } from './SessionBanner';
+import { useReferenceDownload } from './useReferenceDownload';
+
+export function ReferenceSyncScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { phase, message, lists, refresh } = useReferenceDownload();
+  const stopped = phase === 'offline' || phase === 'failed';
+  return (
+    <Screen footer={stopped && <Button label={t('common.retry')} onPress={() => void refresh()} />}>
+      <SessionBanner />
+      {stopped && (
+        <Banner
+          tone={phase === 'offline' ? 'wait' : 'bad'}
+          title={t(`signIn.download.${phase}`)}
+          message={message ?? undefined}
+        />
+      )}
+      <View className="grow justify-center gap-3">
+        <WritingAnimation loop={!stopped} />
+        <Txt role="heading" variant="title" className="text-center">
+          {t('signIn.download.title')}
+        </Txt>
+        <Txt tone="muted" className="mb-3 text-center">
+          {t('signIn.download.help')}
+        </Txt>
+        <Card>
+          <DownloadBars lists={lists} />
+        </Card>
+      </View>
+    </Screen>
+  );
+}
