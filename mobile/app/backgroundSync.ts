@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { quietly } from '@/services/sync/quietly';
 import { openServices } from './openServices';
 
 const TASK = 'field-notices-sync';
@@ -13,4 +14,5 @@ defineTask(TASK, async () => {
   return BackgroundTaskResult.Success;
 });
 
-void registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
+// A phone that forbids background work still syncs whenever the app is open.
+void quietly(() => registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }))();
