@@ -1,6 +1,7 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { existsSync } from 'node:fs';
 import { pino } from 'pino';
+import { PUSH_OPTION, pushUntil } from '../serve/pushProcess';
 import { readSettings, serveSettingsSchema } from '../serve/settings';
 import { startServer } from '../serve/startServer';
 import { webRoot } from './webRoot';
@@ -18,20 +19,24 @@ Settings come from the environment:
   WEB_ORIGIN                            this server's address, to serve the browser build too
   ENTRA_ISSUER, OFFICER_NUMBER_CLAIM, SESSION_HOURS, LOG_LEVEL`;
 
+const stopSignal = (): Promise<string> =>
+  new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+
 export const serveCommand = new Command('serve')
   .description("run a council's server, on PostgreSQL")
   .addHelpText('after', SETTINGS_HELP)
-  .action(async () => {
+  .addOption(new Option(PUSH_OPTION).hideHelp())
+  .action(async ({ pushOnly }: { pushOnly?: true }) => {
     const settings = readSettings(serveSettingsSchema);
     if (settings.WEB_ORIGIN && !existsSync(webRoot)) {
       throw new Error('WEB_ORIGIN: The browser build is missing. Run `npm run build:web`');
     }
     const log = pino({ level: settings.LOG_LEVEL });
+    if (pushOnly) return pushUntil(stopSignal(), settings, log);
+
     const server = await startServer(settings, { log, webRoot });
-    const signal = await new Promise((resolve) => {
-      process.once('SIGINT', resolve).once('SIGTERM', resolve);
-      log.info({ url: server.url }, 'ready');
-    });
-    log.info({ signal }, 'stopping');
+    const stopped = stopSignal();
+    log.info({ url: server.url }, 'ready');
+    log.info({ signal: await stopped }, 'stopping');
     await server.stop();
   });

@@ -1,10 +1,9 @@
 import type { Logger } from 'pino';
 import { buildApi } from '../api/buildApi';
-import { startBackOfficePush } from '../back-office/startBackOfficePush';
 import type { Database } from '../database/Database';
 import { openDatabase } from '../database/openDatabase';
-import { orgIdFor } from '../sign-in/ids';
 import { checkDatabase } from './checkDatabase';
+import { startPushProcess } from './pushProcess';
 import { blaming, type ServeSettings } from './settings';
 
 export interface RunningServer {
@@ -54,12 +53,9 @@ async function serveFrom(
       blaming(/ADDRINUSE|ACCES/.test(error.code ?? '') ? 'PORT' : 'HOST')(error),
     );
 
-  const { BACK_OFFICE_URL, BACK_OFFICE_SECRET: secret } = settings;
-  const orgId = orgIdFor(tenantId);
-  const push =
-    BACK_OFFICE_URL && secret
-      ? startBackOfficePush({ url: BACK_OFFICE_URL, secret, database, evidenceDir, orgId, log })
-      : log.warn('BACK_OFFICE_URL is not set, so notices are kept and queued but not pushed');
+  const push = settings.BACK_OFFICE_URL
+    ? startPushProcess(log)
+    : log.warn('BACK_OFFICE_URL is not set, so notices are kept and queued but not pushed');
 
   return {
     url,

@@ -4,10 +4,12 @@ import { once } from 'node:events';
 import { readFile, readdir } from 'node:fs/promises';
 import { request } from 'node:https';
 import { join } from 'node:path';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createBackOffice } from '../../src/demo/back-office/createBackOffice';
+import { listenOnLoopback } from '../../src/demo/listenOnLoopback';
 import { createDeployment } from '../support/createDeployment';
 import { postgresUrl } from '../support/openTestDatabase';
-import { putEvidence, putNotice } from '../support/requests';
+import { fetchAs, putEvidence, putNotice } from '../support/requests';
 import { noticeBy, photoBy } from '../support/samples';
 
 describe.runIf(postgresUrl)('field-notices serve', () => {
@@ -44,6 +46,30 @@ describe.runIf(postgresUrl)('field-notices serve', () => {
     expect(code).toBe(0);
     for (const secret of [ranger.token, settings.BACK_OFFICE_KEY])
       expect(output).not.toContain(secret);
+  });
+
+  test('pushes from a child process, which is restarted if it dies and ends with its parent', async () => {
+    const { folder, serve, signIn } = await createDeployment();
+    const receiver = await listenOnLoopback();
+    onTestFinished(receiver.close);
+    const backOffice = await createBackOffice(receiver.url, join(folder, 'back-office'));
+    receiver.server.on('request', backOffice.handle);
+    const server = await serve({
+      BACK_OFFICE_URL: backOffice.url,
+      BACK_OFFICE_SECRET: backOffice.secret,
+    });
+    process.kill(Number(/"pushPid":(\d+)/.exec(server.logged())![1]), 'SIGKILL');
+
+    const ranger = await signIn();
+    const notice = noticeBy(ranger, 'KC0000001');
+    const photo = photoBy(ranger, notice);
+    await fetchAs(server.url, ranger.token, putNotice(notice));
+    await fetchAs(server.url, ranger.token, putEvidence(photo));
+
+    await vi.waitUntil(() => backOffice.messages.length === 2, { timeout: 90_000 });
+    expect(await backOffice.file(photo.evidence.sha256)).toEqual(photo.bytes);
+    // This resolves only when the child, which shares the output, has gone too.
+    expect((await server.stop('SIGKILL')).output).toContain('will be restarted');
   });
 
   test('names the setting at fault when it cannot start', async () => {

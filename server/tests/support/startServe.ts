@@ -44,7 +44,7 @@ export function spawnCommand(
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   const ended = once(child, 'close').then(([code]) => ({ code: code as number | null, output }));
-  return { child, ended };
+  return { child, ended, logged: () => output };
 }
 
 export const runCommand = (args: string[], settings: Settings, program?: string[]) =>
@@ -52,7 +52,7 @@ export const runCommand = (args: string[], settings: Settings, program?: string[
 
 /** Starts `field-notices serve`, on a free port unless told otherwise, and waits until it is ready. */
 export async function startServe(settings: Settings, program?: string[]) {
-  const { child, ended } = spawnCommand(['serve'], { PORT: '0', ...settings }, program);
+  const { child, ended, logged } = spawnCommand(['serve'], { PORT: '0', ...settings }, program);
   const lines = createInterface(child.stdout);
   const url = await new Promise<string>((resolve, reject) => {
     lines.on('line', (line) => line.includes('"msg":"ready"') && resolve(JSON.parse(line).url));
@@ -63,6 +63,7 @@ export async function startServe(settings: Settings, program?: string[]) {
   return {
     url,
     pid: child.pid,
+    logged,
     /** Resolves with the exit code and all that was logged. */
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
