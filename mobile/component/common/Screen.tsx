@@ -1,6 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours } from './colours';
 
@@ -47,6 +53,8 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            // Lets a keyboard scroll a page that has no controls of its own.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"

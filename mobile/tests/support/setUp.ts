@@ -25,3 +25,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(120),
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);
