@@ -10,7 +10,7 @@ import { Section } from '@/component/common/Section';
 import { Tappable } from '@/component/common/Tappable';
 import { Txt } from '@/component/common/Txt';
 import { useDraftList } from './useDraftList';
-import { momentText } from './momentText';
+import { formatWhen } from '@/utils/formatWhen';
 
 /** The ranger's unfinished notices, for Home. It draws nothing when there are none. */
 export function DraftList(): ReactElement | null {
@@ -42,7 +42,7 @@ export function DraftList(): ReactElement | null {
                   {name}
                 </Txt>
                 <Txt variant="small" numberOfLines={2}>
-                  {joinPresent([momentText(occurredAt), address], ' · ')}
+                  {joinPresent([formatWhen(occurredAt), address], ' · ')}
                 </Txt>
               </View>
             </Tappable>

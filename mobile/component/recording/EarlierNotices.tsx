@@ -11,7 +11,7 @@ import { Icon } from '@/component/common/Icon';
 import { Tappable } from '@/component/common/Tappable';
 import { Txt } from '@/component/common/Txt';
 import { useEarlierNotices } from './useEarlierNotices';
-import { momentText } from './momentText';
+import { formatWhen } from '@/utils/formatWhen';
 
 /** One line about the subject's earlier notices, yellow for a likely duplicate. A tap lists them. */
 export function EarlierNotices({ fields }: { fields: DraftFields }): ReactElement | null {
@@ -53,7 +53,7 @@ export function EarlierNotices({ fields }: { fields: DraftFields }): ReactElemen
               {joinPresent(
                 [
                   notice.noticeNumber,
-                  momentText(notice.occurredAt),
+                  formatWhen(notice.occurredAt),
                   withdrawn ? t('recording.earlier.withdrawn') : '',
                 ],
                 ' · ',

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { DraftField } from '../form/DraftField';
 import { Fold } from '../form/Fold';
 import { MomentField } from '../form/MomentField';
-import { momentText } from '../momentText';
+import { formatWhen } from '@/utils/formatWhen';
 
 export function TimeAndNotes(): ReactElement {
   const { t } = useTranslation();
   const [occurredAt, notes] = useWatch<DraftFields, ['occurredAt', 'notes']>({
     name: ['occurredAt', 'notes'],
   });
-  const when = momentText(occurredAt);
+  const when = formatWhen(occurredAt);
   return (
     <Fold
       title={t('recording.details.timeAndNotes')}

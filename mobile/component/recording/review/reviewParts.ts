@@ -11,7 +11,7 @@ import { t } from 'i18next';
 import type strings from '@/i18n/translations/en/recording.json';
 import type { DraftReview } from '@/services/recording/reviewDraft';
 import { gpsText } from '../gpsText';
-import { momentText } from '../momentText';
+import { formatWhen } from '@/utils/formatWhen';
 
 /** A line of Review. `field` is where a tap on it leads. */
 export interface ReviewLine {
@@ -76,7 +76,7 @@ function subjectLines({ category, subject }: Matter, { occurredAt }: DraftFields
       'restriction',
       'bay',
     ]),
-    line('subject.firstSeenAt', 'firstSeenAt', firstSeenAt ? momentText(firstSeenAt) : ''),
+    line('subject.firstSeenAt', 'firstSeenAt', firstSeenAt ? formatWhen(firstSeenAt) : ''),
     line(
       'subject.firstSeenAt',
       'timeParked',
@@ -113,7 +113,7 @@ export function reviewParts(review: DraftReview): ReviewLine[][] {
       line('offenceCode', 'legislation', offence?.legislationRef ?? ''),
       line('address', 'address', cleanText(fields.address)),
       line('address', 'gps', gpsText(fields)),
-      line('occurredAt', 'occurredAt', momentText(fields.occurredAt)),
+      line('occurredAt', 'occurredAt', formatWhen(fields.occurredAt)),
       line('notes', 'notes', cleanText(fields.notes)),
       line(EVIDENCE, 'evidence', evidenceText(review)),
     ],
