@@ -23,7 +23,7 @@ export function PlaceField({ place }: { place: Place }): ReactElement {
   const fix = gpsText({ latitude, accuracyMetres });
   const searching = place.state === 'searching';
   const offered = [...new Set([place.suggestion, ...(address ? [] : streets)])].filter(
-    (each) => each && each !== address,
+    (each) => each && !address.includes(each),
   );
 
   return (
