@@ -1,4 +1,5 @@
 import { serialOf } from '@field-notices/domain';
+import axios from 'axios';
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -17,7 +18,8 @@ const run = promisify(execFile);
 async function startPhone(url: string) {
   let account = '';
   const directory = { logIn: (config) => authorise(config, account) };
-  const device = createTestDevice({ realServer: { url, directory } });
+  const adapter = (config) => axios.getAdapter('http')({ ...config, baseURL: url });
+  const device = createTestDevice({ realServer: { adapter, directory } });
   const services = await device.start();
 
   async function sync() {
