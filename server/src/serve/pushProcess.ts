@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { clearTimeout, setTimeout } from 'node:timers';
 import type { Logger } from 'pino';
 import { startBackOfficePush, type BackOfficePush } from '../back-office/startBackOfficePush';
 import { openDatabase } from '../database/openDatabase';
