@@ -20,7 +20,7 @@ import { useReview } from './review/useReview';
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();
   const { draftId } = route.params;
-  const { review, staleData, issuing, failure, issue, edit } = useReview(draftId);
+  const { review, staleData, busy, failure, issue, edit } = useReview(draftId);
   const readiness = useEvidenceReadiness(draftId);
   if (!review && !failure) return <LoadingStep />;
   const proposal = review?.proposal;
@@ -45,7 +45,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
           )}
           <Button
             label={t('recording.review.issue')}
-            busy={issuing || Boolean(readiness?.saving)}
+            busy={busy || Boolean(readiness?.saving)}
             onPress={issue}
           />
         </>

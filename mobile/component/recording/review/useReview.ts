@@ -1,6 +1,7 @@
 import { DAY_MS, epochOf } from '@field-notices/domain';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
+import { useEffect, useState } from 'react';
 import { useAppNavigation } from '@/app/useAppNavigation';
 import { useLocalQuery } from '@/context/useLocalQuery';
 import { useServices } from '@/context/useServices';
@@ -13,11 +14,13 @@ import { useOpenAboveTabs } from '../useOpenAboveTabs';
 import { EVIDENCE } from './reviewParts';
 
 const STALE_DATA_MS = 7 * DAY_MS;
+/** Issue appears where the last screen's button was, so a double tap on that must not reach it. */
+const DOUBLE_TAP_MS = 400;
 
 export interface Review {
   review: DraftReview | null | undefined;
   staleData: boolean;
-  issuing: boolean;
+  busy: boolean;
   /** Why the last tap on Issue did not issue, or why there is nothing to show. */
   failure: string | null;
   issue: () => void;
@@ -46,6 +49,12 @@ export function useReview(draftId: string): Review {
   );
   const review = query.data;
 
+  const [justOpened, setJustOpened] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const issuing = useMutation({
     async mutationFn({ proposal }: DraftReview) {
       if (!proposal) throw new Refusal('incomplete');
@@ -65,7 +74,7 @@ export function useReview(draftId: string): Review {
       reference?.refreshedAt &&
       epochOf(review.at) - epochOf(reference.refreshedAt) > STALE_DATA_MS,
     ),
-    issuing: issuing.isPending || issuing.isSuccess,
+    busy: justOpened || issuing.isPending || issuing.isSuccess,
     failure: error && refusalText(error),
     issue: () => review && issuing.mutate(review),
     edit: (field) =>
