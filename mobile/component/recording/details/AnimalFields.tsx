@@ -6,7 +6,6 @@ import { ChoiceField } from '../form/ChoiceField';
 import { CODE_INPUT, DraftField } from '../form/DraftField';
 import { Fold } from '../form/Fold';
 import { useSubject } from '../form/useSubject';
-import { Columns } from '../parts/Columns';
 import { AnimalMatches } from './AnimalMatches';
 import { AnimalSearch } from './AnimalSearch';
 import { PersonMatches } from './PersonMatches';
@@ -21,7 +20,8 @@ export function AnimalFields(): ReactElement {
     <>
       <AnimalSearch />
       <View className="gap-2">
-        <Columns>
+        {/* Not side by side: a 15-digit microchip needs the whole width. */}
+        <View className="gap-4">
           <DraftField
             searches
             name="subject.tag"
@@ -36,7 +36,7 @@ export function AnimalFields(): ReactElement {
             {...CODE_INPUT}
             onChangeText={() => setTypedIn('microchip')}
           />
-        </Columns>
+        </View>
         <AnimalMatches
           search={typedIn && !isMatched(typedIn) ? subject[typedIn] : ''}
           onChoose={(animal) => {
