@@ -69,6 +69,22 @@ test.describe('drafts', { tag: '@recording' }, () => {
       await expect(field(page, name)).toHaveValue('');
   });
 
+  test('Acceptance 7: with no numbers and no signal, Issue says so and the draft stays', async ({
+    page,
+  }) => {
+    await page.route('**/number-blocks', (route) => route.abort());
+    await beginShift(page);
+    await recordDetails(page, { category: 'Person' });
+    await openReview(page);
+    await button(page, 'Issue').click();
+    await expect(
+      page.getByText('No notice numbers available – connect to refresh').filter({ visible: true }),
+    ).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(button(page, 'Take photo')).toBeVisible();
+    await expect(button(page, 'Review')).toBeVisible();
+  });
+
   test('Acceptance 8: a notice issued on 1 March is due on 29 March', async ({ page }) => {
     await beginShift(page);
     const year = new Date().getFullYear() + 1;

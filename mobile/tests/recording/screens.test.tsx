@@ -124,6 +124,49 @@ test('a draft whose offence has been retired says so', async () => {
   expect(await screen.findByText(/^P1: This offence has been retired/)).toBeOnTheScreen();
 });
 
+test('Acceptance 4: an animal form does not list a vehicle offence', async () => {
+  const [vehicle, animal] = ['vehicle', 'animal'].map((wanted) =>
+    TEST_OFFENCES.find(({ category }) => category === wanted),
+  );
+  open('Details', (await services.startDraft.blank('animal')).id);
+  await type('Offence', animal.code);
+  await screen.findByText(animal.description);
+  await type('Offence', vehicle.code);
+  await screen.findByText(/No offence in this category matches/);
+  expect(screen.queryByText(vehicle.description)).toBeNull();
+});
+
+test('Acceptance 8: a notice issued on 1 March is due on 29 March', async () => {
+  device.clock.set('2099-03-01T09:00:00.000+11:00');
+  const id = open('Review', await personDraft());
+  await screen.findByText('29 March 2099');
+  await press('Issue');
+  await screen.findByText('At Print');
+  expect((await services.notices.get(id)).notice.dueDate).toBe('2099-03-29');
+});
+
+test('Acceptance 9: with no position, Next asks for an address', async () => {
+  open('Details', await personDraft());
+  await type('Street address', '');
+  await press('Next');
+  await screen.findByText(/Address required/);
+  expect(screen.queryByText('At Evidence')).toBeNull();
+});
+
+test('a double tap on the way to Review does not issue the notice', async () => {
+  jest.useFakeTimers();
+  try {
+    const id = open('Review', await personDraft());
+    await act(() => jest.advanceTimersByTimeAsync(200));
+    fireEvent.press(screen.getByRole('button', { name: 'Issue' }));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(await services.notices.get(id)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Issue' })).toBeEnabled();
+  } finally {
+    jest.useRealTimers();
+  }
+});
+
 test('Acceptance 7: with no numbers, Issue says so and the draft stays', async () => {
   await issueTestNotice(device, services);
   const id = open('Review', await personDraft());
