@@ -30,17 +30,21 @@ function probesFor<List extends IndexedList>(field: LookupField<List>, search: s
   const probes = inOrder(field.mark, search);
   if (search.length === 1) {
     // Without this, the Liams would crowd out Li.
-    const wholeWord = { prefix: field.mark + first, patterns: [`*/${first.length}`] };
+    const wholeWord = { prefix: field.mark + first, patterns: [`*#${first.length}/*`] };
     return field.isName && first.length > 1 ? [...probes, wholeWord] : probes;
   }
-  // The longest word narrows the scan most. If it is part of a word typed apart, the first may not be.
-  const longest = starts.reduce((best, word) => (word.length > best.length ? word : best));
-  const leads = new Set(search.length > 2 && first.length > 2 ? [longest, first] : [longest]);
-  const holdingTheRest = (lead: string): Probe => ({
+  const withTheRest = (lead: string, pattern: (word: string) => string): Probe => ({
     prefix: field.mark + lead,
-    patterns: search.filter((word) => word !== lead).map((word) => `*${word}* *`),
+    patterns: search.filter((word) => word !== lead).map(pattern),
   });
-  return [...probes, ...[...leads].map(holdingTheRest)];
+  // The longest word narrows the scan most.
+  const longest = starts.reduce((best, word) => (word.length > best.length ? word : best));
+  probes.push(withTheRest(longest, (word) => `*/${word}*`));
+  // The later words may be one word typed apart, as in `mary van der hoek`.
+  if (field.isName && search.length > 2 && first.length > 2) {
+    probes.push(withTheRest(first, (word) => `*${word}* *`));
+  }
+  return probes;
 }
 
 function candidates<List extends IndexedList>(

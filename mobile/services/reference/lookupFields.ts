@@ -72,8 +72,8 @@ export const rotation = (words: string[], start: number): string =>
   words.slice(start).join('') + words.slice(0, start).join('');
 
 /**
- * Each is `<mark><rotation> <key>`, and a field of several words adds `/<length of the first>`.
- * The space sorts a whole match before any longer one.
+ * Each is `<mark><rotation> <key>`, and a field of several words adds the first word's length and
+ * the other words: `Psmithjohn 12#5/john`. The space sorts a whole match before any longer one.
  */
 export function indexEntries<List extends IndexedList>(
   list: List,
@@ -85,8 +85,9 @@ export function indexEntries<List extends IndexedList>(
       const words = field.words(field.text(record));
       if (words.length === 0) continue;
       for (const start of field.starts(words)) {
-        const firstWord = words.length > 1 ? `/${words[start]?.length}` : '';
-        entries.push(`${field.mark}${rotation(words, start)} ${record.key}${firstWord}`);
+        const others = words.filter((_, position) => position !== start);
+        const shape = others.length > 0 ? `#${words[start]?.length}/${others.join('/')}` : '';
+        entries.push(`${field.mark}${rotation(words, start)} ${record.key}${shape}`);
       }
     }
   }

@@ -114,6 +114,13 @@ describe('a name', () => {
     expect(await names('zo smi')).toEqual(['Zoe Smith']);
   });
 
+  test('is found by initials, among many that hold those letters inside a word', async () => {
+    const crowd = Array.from({ length: 100 }, (_, n) => person(`Siobhán Bradley${n}`));
+    const { names } = await phoneWith({ persons: keyed([...crowd, person("Siobhán D'Angelo")]) });
+    expect(await names("Sio D'A")).toEqual(["Siobhán D'Angelo"]);
+    expect(await names('sio d')).toEqual(["Siobhán D'Angelo"]);
+  });
+
   test('that is a whole word comes before longer names that sort ahead of it', async () => {
     const crowd = Array.from({ length: 100 }, (_, n) => person(`Liam Abbott${n}`));
     const { names } = await phoneWith({ persons: keyed([...crowd, person('Wei Li')]) });
