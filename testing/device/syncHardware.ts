@@ -45,7 +45,7 @@ export function fakeSyncHardware({
     async logIn() {
       if (!hardware.account) return null;
       const proof = {
-        redirectUri: 'fieldnotices://auth',
+        redirectUri: 'fieldnotices://auth/callback',
         codeVerifier: randomUUID() + randomUUID(),
         nonce: randomUUID(),
       };

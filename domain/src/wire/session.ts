@@ -3,6 +3,9 @@ import { stampSchema } from '../time';
 import { userSchema } from '../user';
 import { replySchema } from './envelope';
 
+/** It has a path, because Microsoft adds a slash to a redirect without one. */
+export const PHONE_REDIRECT_URI = 'fieldnotices://auth/callback';
+
 /** `GET /auth/config` */
 export const authConfigSchema = replySchema.extend({
   authorizationEndpoint: z.url(),

@@ -1,9 +1,8 @@
+import { PHONE_REDIRECT_URI } from '@field-notices/domain';
 import { AuthRequest, Prompt } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { Directory } from '../sync/SyncHardware';
-
-const PHONE_REDIRECT_URI = 'fieldnotices://auth';
 
 export const directory: Directory = {
   async logIn({ authorizationEndpoint, clientId, scopes }) {

@@ -44,7 +44,7 @@ test('a login uses PKCE and a nonce, and always asks who is there', async () => 
   const { login, asked } = await logIn((state) => `code=granted&state=${state}`);
   expect(asked).toMatchObject({
     response_type: 'code',
-    redirect_uri: 'fieldnotices://auth',
+    redirect_uri: 'fieldnotices://auth/callback',
     prompt: 'login',
     nonce: login!.nonce,
     code_challenge: createHash('sha256').update(login!.codeVerifier).digest('base64url'),

@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import {
+  PHONE_REDIRECT_URI,
   authConfigSchema,
   replySchema,
   sessionReplySchema,
@@ -24,8 +25,6 @@ export interface SignInOptions {
   /** Tries from one address. The default lets a whole depot start its shift together. */
   signInsPerMinute?: number;
 }
-
-export const PHONE_REDIRECT_URI = 'fieldnotices://auth';
 
 export const signInRoutes: ApiRoutes<SignInOptions> = async (app, options) => {
   const { database, redirectUris = [], sessionHours = 12, signInsPerMinute = 600 } = options;

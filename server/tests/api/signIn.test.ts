@@ -120,7 +120,7 @@ describe('checking the ID token', () => {
       client_id: directory.clientId,
       code: expect.any(String),
       code_verifier: 'v'.repeat(43),
-      redirect_uri: 'fieldnotices://auth',
+      redirect_uri: 'fieldnotices://auth/callback',
     });
   });
 

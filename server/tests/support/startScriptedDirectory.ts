@@ -59,8 +59,8 @@ export async function startScriptedDirectory() {
     idTokens.set(code, await token.setProtectedHeader({ alg: 'RS256', kid }).sign(privateKey));
     return {
       // Entra ID adds a slash to a redirect URI that has no path.
-      callbackUrl: `fieldnotices://auth/?code=${code}&state=s&session_state=x`,
-      redirectUri: 'fieldnotices://auth',
+      callbackUrl: `fieldnotices://auth/callback?code=${code}&state=s&session_state=x`,
+      redirectUri: 'fieldnotices://auth/callback',
       codeVerifier: 'v'.repeat(43),
       nonce,
       deviceId: randomUUID() as string,
