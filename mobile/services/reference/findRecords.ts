@@ -35,7 +35,7 @@ function probesFor<List extends IndexedList>(field: LookupField<List>, search: s
   }
   const withTheRest = (lead: string, pattern: (word: string) => string): Probe => ({
     prefix: field.mark + lead,
-    patterns: search.filter((word) => word !== lead).map(pattern),
+    patterns: search.filter((_, position) => position !== search.indexOf(lead)).map(pattern),
   });
   // The longest word narrows the scan most.
   const longest = starts.reduce((best, word) => (word.length > best.length ? word : best));

@@ -13,12 +13,12 @@ export function beginWords(search: string[], words: string[]): boolean {
     });
 }
 
-/** A search as typed, and with each run of its words joined: `van der hoek` may be one word. */
-const spacings = (search: string[]): string[][] =>
-  search.flatMap((_, from) =>
-    search.slice(from).map((_, more) => {
+/** The words as they are, and with each run of them joined: `van der hoek` may be one word. */
+const spacings = (words: string[]): string[][] =>
+  words.flatMap((_, from) =>
+    words.slice(from).map((_, more) => {
       const to = from + more + 1;
-      return [...search.slice(0, from), search.slice(from, to).join(''), ...search.slice(to)];
+      return [...words.slice(0, from), words.slice(from, to).join(''), ...words.slice(to)];
     }),
   );
 
@@ -30,5 +30,8 @@ export function matchScore(search: string[], words: string[]): number {
   if (rotations.includes(typed) || (wholeWords && search.length === words.length)) return 4;
   if (wholeWords) return 3;
   if (rotations.some((text) => text.startsWith(typed))) return 2;
-  return spacings(search).some((spaced) => beginWords(spaced, words)) ? 1 : NO_MATCH;
+  const fits =
+    spacings(search).some((spaced) => beginWords(spaced, words)) ||
+    spacings(words).some((spaced) => beginWords(search, spaced));
+  return fits ? 1 : NO_MATCH;
 }

@@ -91,6 +91,7 @@ describe('a name', () => {
     ['obrien', "Siobhán O'Brien"],
     ['o brien siobhan', "Siobhán O'Brien"],
     ['O’BRIEN, Siobhán', "Siobhán O'Brien"],
+    ['obr sio', "Siobhán O'Brien"],
     ['anh nguyen', 'Nguyễn Thị Ánh'],
     ['thi nguyen anh', 'Nguyễn Thị Ánh'],
     ['vanderberg', 'Jan van der Berg'],
@@ -119,6 +120,12 @@ describe('a name', () => {
     const { names } = await phoneWith({ persons: keyed([...crowd, person("Siobhán D'Angelo")]) });
     expect(await names("Sio D'A")).toEqual(["Siobhán D'Angelo"]);
     expect(await names('sio d')).toEqual(["Siobhán D'Angelo"]);
+  });
+
+  test('is found when both of its words start alike', async () => {
+    const crowd = Array.from({ length: 100 }, (_, n) => person(`Mara Jones${n}`));
+    const { names } = await phoneWith({ persons: keyed([...crowd, person('Mary Martin')]) });
+    expect(await names('mar mar')).toEqual(['Mary Martin']);
   });
 
   test('that is a whole word comes before longer names that sort ahead of it', async () => {
