@@ -21,7 +21,7 @@ export async function uploadReference(demo: Demo, kind: string, file: string | B
   const response = await fetch(`${demo.url}/reference/${kind}?force=true&${query}`, {
     method: 'PUT',
     headers: { authorization: `Bearer ${DEMO_BACK_OFFICE_KEY}`, 'content-type': 'text/csv' },
-    body: file,
+    body: new Uint8Array(Buffer.from(file)),
   });
   expect(response.ok, await response.text()).toBe(true);
 }

@@ -64,8 +64,9 @@ export const test = base.extend<Fixtures, { loadedFolder: string }>({
     await use(async () => {
       const context = await browser.newContext();
       watchForFaults(context, faults);
-      phones.unshift(await context.newPage());
-      return phones[0];
+      const phone = await context.newPage();
+      phones.push(phone);
+      return phone;
     });
     await Promise.all(phones.map((phone) => phone.context().close()));
   },

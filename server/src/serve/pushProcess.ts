@@ -1,6 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { Logger } from 'pino';
 import { startBackOfficePush, type BackOfficePush } from '../back-office/startBackOfficePush';
 import { openDatabase } from '../database/openDatabase';
@@ -16,7 +15,7 @@ const RESTART_MS = 2000;
  */
 export function startPushProcess(log: Logger): BackOfficePush {
   let child: ChildProcess | undefined;
-  let restart: NodeJS.Timeout | undefined;
+  let restart: NodeJS.Timeout | number | undefined;
 
   function onEnded(code: number | null): void {
     log.error({ code }, 'The back-office push ended, and will be restarted');
