@@ -68,7 +68,8 @@ export function createSession(
     if (turnedAway && error.userId === store.state().user?.id) {
       await store.change(async (sql, { user }) => {
         await dropCopies(sql);
-        return { user, standing: 'notEnabled' };
+        // A former supervisor must not go on reading colleagues' notices on a shared phone.
+        return { user: user && { ...user, role: 'ranger' }, standing: 'notEnabled' };
       });
     }
     throw error;

@@ -73,6 +73,18 @@ test('a lost role stops Issue and keeps the outbox, but a stranger at the prompt
   expect(await phone.waiting()).toBe(2);
 });
 
+test("a supervisor who loses the role can no longer read a colleague's notice", async () => {
+  const phone = await signedInPhone();
+  const notice = await phone.issue();
+  await phone.signInAs(ACCOUNTS.supervisor);
+  expect(await phone.app.notices.get(notice.id)).not.toBeNull();
+
+  await phone.signInAs({ ...ACCOUNTS.supervisor, role: null });
+  await phone.restart();
+  expect(await phone.app.notices.get(notice.id)).toBeNull();
+  expect((await phone.app.noticeList.page({})).rows).toEqual([]);
+});
+
 test('a colleague delivers the waiting records without seeing them', async () => {
   const phone = await signedInPhone();
   const notice = await phone.issue('vehicle');
